@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+
+import { colors, tintClasses, type TintTone } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
+
+interface RowContentProps {
+  icon: IconName;
+  title: string;
+  description?: string;
+  /** The icon tile's colour; `error` also colours the title. */
+  tone?: TintTone;
+  isDisabled?: boolean;
+}
+
+function RowContent({
+  icon,
+  title,
+  description,
+  tone = 'primary',
+  isDisabled = false,
+}: RowContentProps): ReactElement {
+  const titleTone = tone === 'error' ? 'error' : 'default';
+  return (
+    <>
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-control ${tintClasses[isDisabled ? 'muted' : tone]}`}
+      >
+        <Icon name={icon} size={18} tone={isDisabled ? 'disabled' : tone} />
+      </View>
+      <View className="flex-1">
+        <Text weight="medium" tone={isDisabled ? 'disabled' : titleTone}>
+          {title}
+        </Text>
+        {description ? (
+          <Text size="xs" tone="muted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+export interface ListRowProps extends RowContentProps {
+  value?: string;
+  /** Replaces the chevron; null shows nothing. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactElement {
+  const chevron = onPress && <Icon name="chevron-forward" size={18} tone="muted" />;
+  const children = (
+    <>
+      <RowContent {...content} />
+      {value ? (
+        <Text size="sm" tone="muted" className="max-w-[40%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+
+  if (!onPress) return <View className={ROW_CLASSES}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={value ? `${content.title}, ${value}` : content.title}
+      accessibilityHint={content.description}
+      disabled={content.isDisabled}
+      onPress={() => onPress()}
+      className={`${ROW_CLASSES} active:bg-elevated`}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
+  return (
+    <View className={ROW_CLASSES}>
+      <RowContent {...content} />
+      <Switch
+        aria-label={content.title}
+        accessibilityHint={content.description}
+        value={isOn}
+        disabled={content.isDisabled}
+        onValueChange={onChange}
+        hitSlop={12}
+        trackColor={{ false: colors.disabled, true: colors.primary }}
+        thumbColor={colors.foreground}
+        ios_backgroundColor={colors.disabled}
+      />
+    </View>
+  );
+}

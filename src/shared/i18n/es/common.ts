@@ -1,0 +1,51 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Quince',
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  moreActions: 'Más acciones',
+  loading: 'Cargando',
+  newCoupon: 'Nuevo boleto',
+  matchday: 'Jornada {{number}}',
+  season: 'Temporada {{season}}',
+  pleno: 'Pleno al 15',
+  bets_one: '{{count}} apuesta',
+  bets_other: '{{count, number}} apuestas',
+  doubles_one: '{{count}} doble',
+  doubles_other: '{{count}} dobles',
+  triples_one: '{{count}} triple',
+  triples_other: '{{count}} triples',
+  tabs: { matchday: 'Jornada', coupons: 'Mis boletos', history: 'Historial', account: 'Cuenta' },
+  signs: { '1': 'gana el local', X: 'empate', '2': 'gana el visitante' },
+  categories: {
+    special: 'Pleno al 15',
+    c14: '14 aciertos',
+    c13: '13 aciertos',
+    c12: '12 aciertos',
+    c11: '11 aciertos',
+    c10: '10 aciertos',
+  },
+  offline: {
+    banner: 'Sin conexión · actualizado {{time}}',
+    title: 'Sin conexión',
+    message: 'Comprueba tu conexión y vuelve a intentarlo.',
+  },
+  loadFailure: {
+    title: 'No se pudo cargar la jornada — reintenta',
+    message: 'Quince no responde ahora mismo. Vuelve a intentarlo en un momento.',
+    lastUpdate: 'Última actualización: {{time}}',
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    message: 'Tus boletos guardados siguen a salvo en este teléfono.',
+  },
+  officialCompanion:
+    'Compañera oficial de la liga nacional de fútbol y del operador estatal de loterías.',
+  playResponsibly: 'Juega con responsabilidad',
+  browserFailure: 'No se pudo abrir el navegador',
+};

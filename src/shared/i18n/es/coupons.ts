@@ -1,0 +1,3 @@
+import type { coupons as english } from '../en/coupons';
+
+export const coupons: typeof english = {};
