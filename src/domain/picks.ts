@@ -1,4 +1,4 @@
-import { SIGNS, type Bets, type CouponMode, type Sign } from './types';
+import { ROW_COUNT, SIGNS, type Bets, type CouponMode, type Sign } from './types';
 
 export interface PickShape {
   doubleCount: number;
@@ -72,4 +72,11 @@ export function expandColumns(picks: readonly string[]): string[] {
 /** Lists the columns that are paid for. */
 export function listColumns({ picks, columns }: Pick<Bets, 'picks' | 'columns'>): string[] {
   return columns ?? expandColumns(picks);
+}
+
+/** Returns, for each row, the signs that at least one column uses. */
+export function derivePicks(columns: readonly string[]): string[] {
+  return Array.from({ length: ROW_COUNT }, (_, rowIndex) =>
+    SIGNS.filter((sign) => columns.some((column) => column[rowIndex] === sign)).join(''),
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  PLENO_GOALS,
   PLENO_POSITION,
   ROW_COUNT,
   type MatchdayResults,
@@ -27,4 +28,18 @@ export function getResultPleno({ matches }: MatchdayResults): Pleno | null {
 
 export function formatPleno({ home, away }: Pleno): string {
   return `${home}-${away}`;
+}
+
+export function isSamePleno(first: Pleno, second: Pleno): boolean {
+  return first.home === second.home && first.away === second.away;
+}
+
+/** Null unless both arguments are `0`, `1`, `2` or `M`. */
+export function parsePleno(
+  homeText: string | undefined,
+  awayText: string | undefined,
+): Pleno | null {
+  const home = PLENO_GOALS.find((goals) => goals === homeText);
+  const away = PLENO_GOALS.find((goals) => goals === awayText);
+  return home && away ? { home, away } : null;
 }

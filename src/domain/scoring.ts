@@ -1,5 +1,11 @@
 import { hasSign } from './picks';
-import { getResultPleno, getResultSigns, getSignFromGoals, toPlenoGoals } from './results';
+import {
+  getResultPleno,
+  getResultSigns,
+  getSignFromGoals,
+  isSamePleno,
+  toPlenoGoals,
+} from './results';
 import {
   PLENO_POSITION,
   PRIZE_CATEGORIES,
@@ -40,8 +46,7 @@ export function scoreCoupon(coupon: Bets, matchday: MatchdayResults): CouponScor
     : countPickHits(coupon.picks, resultSigns);
   const pending = resultSigns.filter((sign) => sign === null).length;
   const misses = ROW_COUNT - pending - hits;
-  const plenoHit =
-    resultPleno && resultPleno.home === coupon.pleno.home && resultPleno.away === coupon.pleno.away;
+  const plenoHit = resultPleno && isSamePleno(resultPleno, coupon.pleno);
   const isDecided = pending === 0 && plenoHit !== null;
 
   return {

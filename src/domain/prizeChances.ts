@@ -1,0 +1,125 @@
+import {
+  addIndependentRow,
+  enumerateMisses,
+  sampleMisses,
+  type ColumnState,
+  type MissDistribution,
+  type VariableRow,
+} from './missDistribution';
+import { derivePicks } from './picks';
+import { getSignProbabilities, type RowProbabilities } from './probabilities';
+import { getResultPleno, getResultSigns, isSamePleno } from './results';
+import {
+  PLENO_GOALS,
+  SIGNS,
+  type Bets,
+  type MatchdayResults,
+  type Pleno,
+  type PrizeCategory,
+  type Sign,
+  type SignProbabilities,
+} from './types';
+
+export interface PrizeChances {
+  /** The probability that the best column reaches the category or a higher one. */
+  byCategory: Record<PrizeCategory, number>;
+  isEstimate: boolean;
+  /** Undecided rows without percentages, which count each sign as one third. */
+  equalThirdsRowCount: number;
+  /** Percentages say nothing about goals, so an undecided Pleno counts as 1 in 16. */
+  isPlenoUndecided: boolean;
+}
+
+/** `pleno` is null while the editor's draft has none. */
+export type ChanceBets = Pick<Bets, 'picks' | 'columns'> & { pleno: Pleno | null };
+
+/** 3^9 outcomes take about 20 ms without a JIT compiler; each further row triples that. */
+const MAX_ENUMERATED_ROW_COUNT = 9;
+
+/** Treats the matches as independent. A match in play keeps its percentages until it is decided. */
+export function calculatePrizeChances(
+  bets: ChanceBets,
+  matchday: MatchdayResults,
+  probabilities: RowProbabilities,
+): PrizeChances {
+  const resultSigns = getResultSigns(matchday);
+  const rows = resultSigns.map((sign, rowIndex) =>
+    sign ? getCertainProbabilities(sign) : getSignProbabilities(probabilities, rowIndex),
+  );
+  const { distribution, isEstimate } = bets.columns
+    ? getColumnMisses([...new Set(bets.columns)], resultSigns, rows)
+    : { distribution: addRows([1], bets.picks, rows), isEstimate: false };
+  const sumUpTo = (missCount: number): number =>
+    Math.min(
+      1,
+      distribution.slice(0, missCount + 1).reduce((sum, probability) => sum + probability),
+    );
+
+  const resultPleno = getResultPleno(matchday);
+  const plenoProbability =
+    resultPleno && bets.pleno
+      ? Number(isSamePleno(resultPleno, bets.pleno))
+      : 1 / PLENO_GOALS.length ** 2;
+
+  return {
+    byCategory: {
+      special: sumUpTo(0) * plenoProbability,
+      c14: sumUpTo(0),
+      c13: sumUpTo(1),
+      c12: sumUpTo(2),
+      c11: sumUpTo(3),
+      c10: sumUpTo(4),
+    },
+    isEstimate,
+    equalThirdsRowCount: resultSigns.filter((sign, index) => !sign && !probabilities[index]).length,
+    isPlenoUndecided: resultPleno === null,
+  };
+}
+
+function getCertainProbabilities(sign: Sign): SignProbabilities {
+  return { '1': 0, X: 0, '2': 0, [sign]: 1 };
+}
+
+/** Skips the rows whose entry in `picks` is null. */
+function addRows(
+  distribution: MissDistribution,
+  picks: readonly (string | null)[],
+  rows: RowProbabilities,
+): MissDistribution {
+  return picks.reduce(
+    (sum, pick, rowIndex) =>
+      pick === null ? sum : addIndependentRow(sum, pick, getSignProbabilities(rows, rowIndex)),
+    distribution,
+  );
+}
+
+function getColumnMisses(
+  columns: readonly string[],
+  resultSigns: readonly (Sign | null)[],
+  rows: readonly SignProbabilities[],
+): { distribution: MissDistribution; isEstimate: boolean } {
+  const picks = derivePicks(columns);
+  const commonPicks = picks.map((pick, index) =>
+    pick.length === 1 && !resultSigns[index] ? pick : null,
+  );
+  const variableRows = rows
+    .map((probabilities, rowIndex) => ({ rowIndex, probabilities }))
+    .filter(({ rowIndex }) => !resultSigns[rowIndex] && !commonPicks[rowIndex]);
+  const states = columns.map((column) => getColumnState(column, resultSigns, variableRows));
+
+  const isEstimate = variableRows.length > MAX_ENUMERATED_ROW_COUNT;
+  const distribution = (isEstimate ? sampleMisses : enumerateMisses)(states, variableRows);
+  return { distribution: addRows(distribution, commonPicks, rows), isEstimate };
+}
+
+function getColumnState(
+  column: string,
+  resultSigns: readonly (Sign | null)[],
+  variableRows: readonly VariableRow[],
+): ColumnState {
+  const signOrder = SIGNS.join('');
+  return {
+    signIndexes: variableRows.map(({ rowIndex }) => signOrder.indexOf(column.charAt(rowIndex))),
+    confirmedMisses: resultSigns.filter((sign, index) => sign && sign !== column[index]).length,
+  };
+}
