@@ -50,6 +50,10 @@ export class CouponRepository {
     return this.getIndex(owner).get(id) ?? [];
   }
 
+  listKeys(owner: string): EntryKey[] {
+    return [...this.getIndex(owner).values()].flat();
+  }
+
   /** Returns undefined for an entry that has not been read, and null for an unreadable one. */
   getCachedEntry(key: EntryKey): Entry | null | undefined {
     return this.cache.get(formatEntryKey(key));
@@ -72,6 +76,11 @@ export class CouponRepository {
       this.notifyListeners(missingKeys);
     }
     return keys.map((key) => this.getCachedEntry(key) ?? null);
+  }
+
+  /** Like `read`, without the unreadable entries. */
+  async readValid(keys: readonly EntryKey[]): Promise<Entry[]> {
+    return (await this.read(keys)).filter((entry) => entry !== null);
   }
 
   /** Writes before it removes: an interruption can leave a spare entry, but never a missing one. */

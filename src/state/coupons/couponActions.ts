@@ -15,6 +15,10 @@ export interface CouponActions {
   saveCoupon(id: string, content: CouponContent, baseUpdatedAt: string | null): Promise<string>;
   deleteCoupon(coupon: { id: string }): Promise<void>;
   setBought(coupon: { id: string }, isBought: boolean): Promise<void>;
+  /** Queues a rejected change again. */
+  retryRejected(coupon: { id: string }): Promise<void>;
+  /** Drops a rejected change. The server's version of the coupon, if it has one, shows again. */
+  discardRejected(coupon: { id: string }): Promise<void>;
 }
 
 export interface CouponActionOptions {
@@ -24,12 +28,14 @@ export interface CouponActionOptions {
   createId(): string;
   /** Milliseconds since the epoch, on the server-corrected clock. */
   getNow(): number;
+  /** Called after a change has joined an account's upload queue. */
+  onChangeQueued?(): void;
 }
 
 type Change = Pick<EntryValue, 'content'> & Partial<EntryValue>;
 
 export function createCouponActions(options: CouponActionOptions): CouponActions {
-  const { repository, getOwner, createId, getNow } = options;
+  const { repository, getOwner, createId, getNow, onChangeQueued } = options;
 
   /** Passes `task` the current owner, and the newest key and entry of coupon `id`. */
   async function runOnCoupon<Result>(
@@ -44,7 +50,12 @@ export function createCouponActions(options: CouponActionOptions): CouponActions
     });
   }
 
-  function writeChange(owner: string, id: string, change: Change, previous?: Entry): Promise<void> {
+  async function writeChange(
+    owner: string,
+    id: string,
+    change: Change,
+    previous?: Entry,
+  ): Promise<void> {
     if (owner === GUEST_OWNER) {
       const key = { owner, id, sequence: BASE_SEQUENCE, state: 'local' } as const;
       return repository.commit({ write: [createEntry(key, change)] });
@@ -54,10 +65,11 @@ export function createCouponActions(options: CouponActionOptions): CouponActions
     const base = (isRejected ? previous.value.base : previous?.value.content) ?? null;
     const state = change.deletedAt ? 'deleted' : 'pending';
     const sequence = repository.allocateSequence();
-    return repository.commit({
+    await repository.commit({
       write: [createEntry({ owner, id, sequence, state }, { ...change, base })],
       remove: isRejected ? [previous.key] : [],
     });
+    onChangeQueued?.();
   }
 
   return {
@@ -92,6 +104,18 @@ export function createCouponActions(options: CouponActionOptions): CouponActions
         const boughtAt = isBought ? new Date(getNow()).toISOString() : null;
         const change = { content: { ...content, boughtAt }, isConflictCopy };
         await writeChange(entry.key.owner, id, change, entry);
+      }),
+
+    retryRejected: ({ id }) =>
+      runOnCoupon(id, async (owner, _key, entry) => {
+        if (entry?.key.state !== 'rejected') return;
+        const { content, isConflictCopy } = entry.value;
+        await writeChange(owner, id, { content, isConflictCopy }, entry);
+      }),
+
+    discardRejected: ({ id }) =>
+      runOnCoupon(id, async (_owner, key) => {
+        if (key?.state === 'rejected') await repository.commit({ remove: [key] });
       }),
   };
 }

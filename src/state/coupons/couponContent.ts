@@ -13,10 +13,7 @@ export const couponContentSchema = v.object({
   matchdayId: v.pipe(v.string(), v.regex(/^[\w-]+$/)),
   name: v.nullable(v.string()),
   mode: v.picklist(['single', 'multiple']),
-  picks: v.pipe(
-    v.array(v.picklist(['1', 'X', '2', '1X', '12', 'X2', '1X2'])),
-    v.length(ROW_COUNT),
-  ),
+  picks: v.pipe(v.array(v.picklist(['1', 'X', '2', '1X', '12', 'X2', '1X2'])), v.length(ROW_COUNT)),
   pleno: v.object({ home: v.picklist(PLENO_GOALS), away: v.picklist(PLENO_GOALS) }),
   columns: v.nullable(v.array(v.pipe(v.string(), v.regex(/^[1X2]+$/), v.length(ROW_COUNT)))),
   boughtAt: v.nullable(timeSchema),

@@ -1,10 +1,6 @@
 import type { KeyValueStorage } from '@/shared/services/types';
 
-import {
-  createCouponActions,
-  type CouponActionOptions,
-  type CouponActions,
-} from './couponActions';
+import { createCouponActions, type CouponActionOptions, type CouponActions } from './couponActions';
 import { CouponRepository } from './CouponRepository';
 import { CouponView } from './CouponView';
 import { getAccountOwner, GUEST_OWNER } from './entryKey';
@@ -17,11 +13,11 @@ export interface CouponStore {
   setAccountEmail(email: string | null): void;
 }
 
-export interface CouponStoreOptions extends Pick<CouponActionOptions, 'createId' | 'getNow'> {
+export interface CouponStoreOptions extends Omit<CouponActionOptions, 'repository' | 'getOwner'> {
   storage: KeyValueStorage;
 }
 
-export function createCouponStore({ storage, createId, getNow }: CouponStoreOptions): CouponStore {
+export function createCouponStore({ storage, ...options }: CouponStoreOptions): CouponStore {
   const repository = new CouponRepository(storage);
   const view = new CouponView(repository);
   let resolveFirstOwner: (owner: string) => void;
@@ -32,7 +28,7 @@ export function createCouponStore({ storage, createId, getNow }: CouponStoreOpti
   return {
     repository,
     view,
-    actions: createCouponActions({ repository, getOwner: () => currentOwner, createId, getNow }),
+    actions: createCouponActions({ ...options, repository, getOwner: () => currentOwner }),
     setAccountEmail(email) {
       const owner = email === null ? GUEST_OWNER : getAccountOwner(email);
       resolveFirstOwner(owner);

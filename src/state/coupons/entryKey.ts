@@ -1,6 +1,6 @@
 export const GUEST_OWNER = 'guest';
 
-const KEY_PREFIX = 'coupons:v1:';
+const KEY_PREFIX = 'quince:v1:coupon:';
 const ENTRY_STATES = ['local', 'synced', 'pending', 'deleted', 'rejected'] as const;
 
 /** `local` and `synced` entries have this sequence, so they sort before every queued change. */
@@ -37,16 +37,18 @@ function isEntryState(value: string | undefined): value is EntryState {
 /** Returns null for a key of another store or of another format version. */
 export function parseEntryKey(storageKey: string): EntryKey | null {
   if (!storageKey.startsWith(KEY_PREFIX)) return null;
-  const parts = storageKey.split(':');
-  const owner = parts[2];
-  const matchdayId = parts[3];
-  const id = parts[4];
-  const sequence = Number(parts[5]);
-  const state = parts[6];
+  const [owner, matchdayId, id, sequenceText, state] = storageKey
+    .slice(KEY_PREFIX.length)
+    .split(':');
+  const sequence = Number(sequenceText);
   if (!owner || !matchdayId || !id || !Number.isInteger(sequence) || !isEntryState(state)) {
     return null;
   }
   return { owner, matchdayId, id, sequence, state };
+}
+
+export function isSyncedKey(key: EntryKey): boolean {
+  return key.state === 'synced';
 }
 
 export function isQueuedKey(key: EntryKey): boolean {

@@ -1,13 +1,17 @@
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+
+import { createRequiredContext } from '@/shared/createRequiredContext';
 
 import type { CouponActions } from './couponActions';
 import type { CouponStore } from './couponStore';
 import type { CouponViewState } from './CouponView';
 import type { LoadStatus, StoredCoupon, SyncCounts } from './types';
 
-export const CouponStoreContext = createContext<CouponStore | null>(null);
+const [CouponStoreContext, useCouponStore] =
+  createRequiredContext<CouponStore>('CouponStoreContext');
+export { CouponStoreContext };
 
 export interface CouponIndex {
   status: LoadStatus;
@@ -21,12 +25,6 @@ export interface CouponList {
   coupons: StoredCoupon[];
   unreadableCount: number;
   retry(): void;
-}
-
-function useCouponStore(): CouponStore {
-  const store = useContext(CouponStoreContext);
-  if (!store) throw new Error('CouponStoreContext has no provider');
-  return store;
 }
 
 function useViewState<Selection>(selector: (state: CouponViewState) => Selection): Selection {

@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+
+import { type SyncCounts, useSyncCounts } from '@/state/coupons';
+
+import { useAccountRuntime } from './context';
+import type { SyncStatus } from './SyncScheduler';
+
+export interface Sync extends SyncCounts {
+  status: SyncStatus;
+  /** Syncs now, whatever the system says of the connection. Never rejects. */
+  retry(): Promise<void>;
+}
+
+export function useSync(): Sync {
+  const { scheduler } = useAccountRuntime();
+  const status = useStore(scheduler.store, (state) => state.status);
+  return { ...useSyncCounts(), status, retry: () => scheduler.run() };
+}
