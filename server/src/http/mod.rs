@@ -1,0 +1,11 @@
+//! What all routes share: extractors, middleware, cached bodies and the OpenAPI document.
+
+mod cached_body;
+mod extract;
+mod middleware;
+mod openapi;
+mod router;
+
+pub use cached_body::CachedBody;
+pub use extract::{ImportFile, Json, Path, Query, parse_json};
+pub use router::{build_openapi, build_router};

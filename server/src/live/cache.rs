@@ -1,0 +1,51 @@
+use std::sync::Arc;
+
+use arc_swap::{ArcSwap, Guard};
+use sqlx::PgTransaction;
+use tokio::sync::{mpsc, oneshot};
+
+use super::snapshot::Snapshot;
+
+pub enum RefreshRequest {
+    /// Load the matchdays whose revision changed. The sender, if any, is dropped afterwards.
+    Changed(Option<oneshot::Sender<()>>),
+    /// Load everything: the database may have been replaced while the listener was disconnected.
+    All,
+}
+
+/// Readers load the snapshot without a lock; only the refresher task replaces it.
+pub struct MatchdayCache {
+    snapshot: ArcSwap<Snapshot>,
+    requests: mpsc::UnboundedSender<RefreshRequest>,
+}
+
+impl MatchdayCache {
+    /// The receiver goes to `start_cache`.
+    pub fn new() -> (Self, mpsc::UnboundedReceiver<RefreshRequest>) {
+        let (requests, receiver) = mpsc::unbounded_channel();
+        let snapshot = ArcSwap::from_pointee(Snapshot::new(Vec::new()));
+        (Self { snapshot, requests }, receiver)
+    }
+
+    /// Commits a write and waits for this replica's cache, so that the writer reads what it wrote.
+    pub async fn commit_and_refresh(&self, transaction: PgTransaction<'_>) -> sqlx::Result<()> {
+        transaction.commit().await?;
+        let (sender, completion) = oneshot::channel();
+        self.request_refresh(RefreshRequest::Changed(Some(sender)));
+        completion.await.ok();
+        Ok(())
+    }
+
+    pub(super) fn request_refresh(&self, request: RefreshRequest) {
+        // The receiver is gone only during shutdown.
+        self.requests.send(request).ok();
+    }
+
+    pub(super) fn load_snapshot(&self) -> Guard<Arc<Snapshot>> {
+        self.snapshot.load()
+    }
+
+    pub(super) fn store_snapshot(&self, snapshot: Snapshot) {
+        self.snapshot.store(Arc::new(snapshot));
+    }
+}

@@ -1,0 +1,69 @@
+use std::fmt;
+
+use serde::Deserialize;
+
+use crate::error::{ApiError, ApiResult};
+
+const MAX_NUMBER: i16 = 99;
+
+/// A season and a number, written `2026-27-23`.
+#[derive(Clone, Debug, PartialEq, Eq, PartialOrd, Ord, Deserialize)]
+#[serde(try_from = "String")]
+pub struct MatchdayId {
+    pub season: String,
+    pub number: i16,
+}
+
+impl MatchdayId {
+    pub fn new(season: &str, number: i16) -> ApiResult<Self> {
+        validate_season(season)?;
+        if !(1..=MAX_NUMBER).contains(&number) {
+            return Err(ApiError::invalid(
+                "number",
+                format!("must be from 1 to {MAX_NUMBER}"),
+            ));
+        }
+        Ok(Self {
+            season: season.to_owned(),
+            number,
+        })
+    }
+
+    /// Accepts only the canonical form, so that one matchday has one id.
+    pub fn parse(text: &str) -> ApiResult<Self> {
+        text.rsplit_once('-')
+            .and_then(|(season, number)| Self::new(season, number.parse().ok()?).ok())
+            .filter(|id| id.to_string() == text)
+            .ok_or_else(|| {
+                ApiError::invalid(
+                    "id",
+                    "must be the season and the number, such as 2026-27-23",
+                )
+            })
+    }
+}
+
+impl TryFrom<String> for MatchdayId {
+    type Error = ApiError;
+
+    fn try_from(text: String) -> ApiResult<Self> {
+        Self::parse(&text)
+    }
+}
+
+impl fmt::Display for MatchdayId {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        write!(formatter, "{}-{}", self.season, self.number)
+    }
+}
+
+pub fn validate_season(season: &str) -> ApiResult<()> {
+    let first_year = season.get(..4).and_then(|year| year.parse::<u16>().ok());
+    match first_year {
+        Some(year @ 1900..) if season == format!("{year}-{:02}", (year + 1) % 100) => Ok(()),
+        _ => Err(ApiError::invalid(
+            "season",
+            "must be two consecutive years, such as 2026-27",
+        )),
+    }
+}

@@ -1,0 +1,27 @@
+mod client;
+mod database;
+mod matchdays;
+mod process;
+mod server;
+
+use std::time::Duration;
+
+pub use client::{ApiClient, TestResponse, send_request};
+pub use database::TestDatabase;
+pub use matchdays::*;
+pub use process::{ServerProcess, create_command};
+pub use server::TestServer;
+
+/// Generous, because it is reached only by a test that fails.
+pub const TEST_TIMEOUT: Duration = Duration::from_secs(60);
+
+/// Polls `condition` until it holds, and panics with `description` at the timeout.
+pub async fn wait_until(description: &str, mut condition: impl AsyncFnMut() -> bool) {
+    let poll = async {
+        while !condition().await {
+            tokio::time::sleep(Duration::from_millis(25)).await;
+        }
+    };
+    let outcome = tokio::time::timeout(TEST_TIMEOUT, poll).await;
+    assert!(outcome.is_ok(), "timed out waiting until {description}");
+}
