@@ -9,7 +9,14 @@ const restrictImports = (directory, forbidden, packages = []) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: ['**/dev/**', '**/test/**', ...forbidden.map((name) => `@/${name}/*`), ...packages] },
+      {
+        patterns: [
+          '**/dev/**',
+          '**/test/**',
+          ...forbidden.map((name) => `@/${name}/*`),
+          ...packages,
+        ],
+      },
     ],
   },
 });

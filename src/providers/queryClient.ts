@@ -27,7 +27,10 @@ function keepFirstPage(data: { pages?: unknown[]; pageParams?: unknown[] }): unk
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
-function getPersistOptions(queryClient: QueryClient, services: Services): PersistQueryClientOptions {
+function getPersistOptions(
+  queryClient: QueryClient,
+  services: Services,
+): PersistQueryClientOptions {
   return {
     queryClient,
     persister: createAsyncStoragePersister({ storage: services.storage, key: 'quince:v1:queries' }),

@@ -88,9 +88,17 @@ export function BottomSheet({
                 <Text role="heading" size="xl" weight="bold" className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" label={t('close')} hasBackground={false} onPress={onClose} />
+                <IconButton
+                  icon="close"
+                  label={t('close')}
+                  hasBackground={false}
+                  onPress={onClose}
+                />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4"
+              >
                 {children}
               </ScrollView>
               {footer ? <View className="gap-2 px-4 pt-4">{footer}</View> : null}

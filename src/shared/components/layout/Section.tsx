@@ -19,7 +19,10 @@ export function SectionTitle({ title, trailing }: SectionTitleProps): ReactEleme
   );
 }
 
-export function Section({ children, ...title }: PropsWithChildren<SectionTitleProps>): ReactElement {
+export function Section({
+  children,
+  ...title
+}: PropsWithChildren<SectionTitleProps>): ReactElement {
   return (
     <View className="gap-2">
       <SectionTitle {...title} />

@@ -11,4 +11,17 @@ import { onboarding } from './onboarding';
 import { sync } from './sync';
 import { tools } from './tools';
 
-export const es = { account,common,coupons,editor,handoff,history,insights,matchday,notifications,onboarding,sync,tools };
+export const es = {
+  account,
+  common,
+  coupons,
+  editor,
+  handoff,
+  history,
+  insights,
+  matchday,
+  notifications,
+  onboarding,
+  sync,
+  tools,
+};

@@ -1,0 +1,3 @@
+export function useStartCoupon(): { startNewCoupon(): void } {
+  return { startNewCoupon: () => undefined };
+}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/shared/services/pushGateway';
+
+export function createNativePushGateway(): PushGateway | null {
+  return null;
+}
