@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { betsArbitrary, PROPERTY_OPTIONS } from '../../test/domain/arbitraries';
 import { buildBets, buildPicks, buildPleno, buildShapePicks } from '../../test/domain/builders';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { probabilitiesArbitrary, PROPERTY_OPTIONS } from '../../test/domain/arbitraries';
 import { buildPicks } from '../../test/domain/builders';

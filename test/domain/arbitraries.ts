@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { countCombinations, derivePicks } from '@/domain/picks';
 import { applyReduction, listReductions } from '@/domain/reductions';
