@@ -1,3 +1,5 @@
+export type PushPermission = 'granted' | 'denied';
+
 export interface PushMessage {
   title: string;
   body: string;
@@ -7,7 +9,9 @@ export interface PushMessage {
 }
 
 export interface PushGateway {
-  requestPermission(): Promise<'granted' | 'denied'>;
+  /** Prompts a user who has never been asked, and otherwise reports the current answer. */
+  requestPermission(): Promise<PushPermission>;
+  /** Never prompts. */
   getDeviceToken(): Promise<string>;
   /** Returns a function that removes the handler. */
   onMessage(handler: (message: PushMessage) => void): () => void;
