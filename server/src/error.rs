@@ -82,6 +82,14 @@ impl ApiError {
         self
     }
 
+    /// Says which part of a larger input the refusal concerns.
+    pub fn prefix_detail(mut self, subject: &str) -> Self {
+        if let Self::Rejected { detail, .. } = &mut self {
+            *detail = format!("{subject}: {detail}");
+        }
+        self
+    }
+
     fn into_problem(self) -> Problem {
         let detail = self.to_string();
         let (status, code, detail, field) = match self {

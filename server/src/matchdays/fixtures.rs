@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::prizes::validate_amount;
-use super::{MATCH_COUNT, Match, Matchday, MatchdayId, MatchdayStatus, PLENO_POSITION};
+use super::{MATCH_COUNT, Match, MatchState, Matchday, MatchdayId, MatchdayStatus, PLENO_POSITION};
 use crate::error::{ApiError, ApiResult};
 use crate::text::validate_line;
 use crate::timestamp::Timestamp;
@@ -105,6 +105,10 @@ fn apply_fixture(
         (&stored.home_team, &stored.away_team) != (&game.home_team, &game.away_team)
     }) {
         game.replaced_at = Some(now);
+        // A postponement belonged to the former fixture.
+        if !game.has_begun() {
+            game.state = MatchState::Scheduled;
+        }
     }
     game
 }
@@ -115,6 +119,10 @@ pub fn normalize_team(name: &str) -> &str {
     name.strip_suffix("(m)")
         .or_else(|| name.strip_suffix("(M)"))
         .map_or(name, str::trim_end)
+}
+
+pub fn validate_team(field: &str, name: &str) -> ApiResult<()> {
+    validate_line(field, normalize_team(name), MAX_TEAM_LENGTH)
 }
 
 fn validate_input(id: &MatchdayId, input: &MatchdayInput) -> ApiResult<()> {
@@ -166,16 +174,8 @@ fn validate_fixture(fixture: &FixtureInput, previous: &[FixtureInput]) -> ApiRes
         let requirement = format!("repeats position {}", fixture.position);
         return Err(ApiError::invalid(name_field("position"), requirement));
     }
-    validate_line(
-        &name_field("homeTeam"),
-        normalize_team(&fixture.home_team),
-        MAX_TEAM_LENGTH,
-    )?;
-    validate_line(
-        &name_field("awayTeam"),
-        normalize_team(&fixture.away_team),
-        MAX_TEAM_LENGTH,
-    )?;
+    validate_team(&name_field("homeTeam"), &fixture.home_team)?;
+    validate_team(&name_field("awayTeam"), &fixture.away_team)?;
     if let Some(event_id) = &fixture.external_event_id {
         let field = name_field("externalEventId");
         validate_line(&field, event_id, MAX_EVENT_ID_LENGTH)?;

@@ -11,7 +11,7 @@ mod types;
 mod write;
 
 pub use admin_routes::{MatchPath, MatchdayPath, build_router};
-pub use fixtures::{FixtureInput, MatchdayInput, apply_fixtures, normalize_team};
+pub use fixtures::{FixtureInput, MatchdayInput, apply_fixtures, normalize_team, validate_team};
 pub use id::{MatchdayId, validate_season};
 pub use prizes::{PrizeInput, set_prizes};
 pub use results::{ResultInput, ResultOrigin, apply_result, resolve_result};

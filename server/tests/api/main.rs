@@ -8,3 +8,4 @@ pub mod harness;
 mod insights;
 mod matchdays;
 mod notifications;
+mod selae;
