@@ -9,6 +9,7 @@ use tokio_util::task::TaskTracker;
 
 use crate::config::Config;
 use crate::database;
+use crate::insights::InsightsCache;
 use crate::live::{MatchdayCache, Sockets};
 
 /// What handlers and jobs share. A clone costs one reference count.
@@ -20,6 +21,7 @@ pub struct Resources {
     pub pool: PgPool,
     pub mailer: AsyncSmtpTransport<Tokio1Executor>,
     pub cache: MatchdayCache,
+    pub insights: InsightsCache,
     pub sockets: Sockets,
     /// Cancelled when the server begins to stop.
     pub shutdown: CancellationToken,
@@ -36,6 +38,7 @@ impl AppState {
             pool: database::create_pool(&config, config.database_pool_size),
             mailer,
             cache,
+            insights: InsightsCache::default(),
             sockets: Sockets::new(config.max_socket_count),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

@@ -4,7 +4,8 @@ use arc_swap::{ArcSwap, Guard};
 use sqlx::PgTransaction;
 use tokio::sync::{mpsc, oneshot};
 
-use super::snapshot::Snapshot;
+use super::snapshot::{Entry, Snapshot};
+use crate::error::{ApiError, ApiResult};
 
 pub enum RefreshRequest {
     /// Load the matchdays whose revision changed. The sender, if any, is dropped afterwards.
@@ -34,6 +35,11 @@ impl MatchdayCache {
         self.request_refresh(RefreshRequest::Changed(Some(sender)));
         completion.await.ok();
         Ok(())
+    }
+
+    pub fn require_entry(&self, id: &str) -> ApiResult<Arc<Entry>> {
+        let entry = self.snapshot.load().find_entry(id).cloned();
+        entry.ok_or_else(|| ApiError::not_found(format!("matchday {id} does not exist")))
     }
 
     pub(super) fn request_refresh(&self, request: RefreshRequest) {

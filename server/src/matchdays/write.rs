@@ -7,7 +7,7 @@ use sqlx::{Connection, PgConnection};
 use super::{Matchday, MatchdayId, store};
 use crate::error::{ApiError, ApiResult};
 use crate::timestamp::get_current_time;
-use crate::{insights, notifications, sync_epoch};
+use crate::{notifications, sync_epoch};
 
 /// The PostgreSQL channel on which replicas learn that their cache is stale.
 pub const CHANGE_CHANNEL: &str = "matchdays_changed";
@@ -57,7 +57,6 @@ pub async fn write_matchday(
         store::save_matchday(&mut transaction, before.as_ref(), &after).await?;
         if is_changed {
             notifications::record_events(&mut transaction, before.as_ref(), &after).await?;
-            insights::handle_matchday_change(&mut transaction, before.as_ref(), &after).await?;
             notify_replicas(&mut transaction).await?;
         }
         transaction.commit().await?;
