@@ -1,12 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { StackHeader } from '@/shared/components/layout/Header';
+import { useSync } from '@/features/sync/useSync';
+import { TabHeader } from '@/shared/components/layout/Header';
 import { Screen } from '@/shared/components/layout/Screen';
+import { ScreenContent } from '@/shared/components/layout/ScreenContent';
+import { Section } from '@/shared/components/layout/Section';
+import { RowCard } from '@/shared/components/ui/Card';
+import { ListRow } from '@/shared/components/ui/ListRow';
+import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
+import { Text } from '@/shared/components/ui/Text';
+import { useServices } from '@/shared/services/context';
+import { useSession } from '@/state/session';
+
+import { AgeRow } from './AgeRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { LanguageRow } from './LanguageRow';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
+import { SyncSection } from './SyncSection';
 
 export function AccountScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useNavigation();
+  const { appVersion } = useServices();
+  const { account } = useSession();
+  const { retry } = useSync();
+
   return (
     <Screen>
-      <StackHeader title="AccountScreen" />
+      <TabHeader title={t('common:tabs.account')} />
+      <ScreenContent onRefresh={retry}>
+        <ProfileCard />
+        {account && <SyncSection />}
+
+        <Section title={t('sections.settings')}>
+          <RowCard>
+            <ListRow
+              icon="notifications-outline"
+              title={t('notifications')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+            <LanguageRow />
+            <AgeRow />
+          </RowCard>
+        </Section>
+
+        <Section title={t('sections.about')}>
+          <RowCard>
+            <ListRow
+              icon="school-outline"
+              tone="secondary"
+              title={t('tutorial')}
+              onPress={() => navigation.navigate('Tutorial')}
+            />
+            <ListRow
+              icon="information-circle-outline"
+              tone="muted"
+              title={t('version')}
+              value={appVersion}
+            />
+          </RowCard>
+        </Section>
+
+        {account && (
+          <Section title={t('sections.account')}>
+            <RowCard>
+              <SignOutRow />
+              <DeleteAccountRow email={account.email} />
+            </RowCard>
+          </Section>
+        )}
+
+        <View className="px-4 pt-3">
+          <Text size="xs" tone="muted" className="text-center">
+            {t('common:officialCompanion')}
+          </Text>
+          <ResponsiblePlay />
+        </View>
+      </ScreenContent>
     </Screen>
   );
 }
