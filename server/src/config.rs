@@ -32,6 +32,7 @@ pub struct Config {
     pub smtp_url: Url,
     pub mail_from: Mailbox,
     pub sign_in_hmac_key: String,
+    pub sign_in_codes_per_ip_per_hour: u32,
     pub push_relay_url: Option<Url>,
     /// The iOS app's bundle identifier.
     pub push_ios_topic: String,
@@ -63,6 +64,8 @@ impl Config {
             smtp_url: settings.require("SMTP_URL")?,
             mail_from: settings.require("MAIL_FROM")?,
             sign_in_hmac_key: settings.require("SIGN_IN_HMAC_KEY")?,
+            sign_in_codes_per_ip_per_hour: settings
+                .get_count("SIGN_IN_CODES_PER_IP_PER_HOUR", 30)?,
             push_relay_url: settings.get("PUSH_RELAY_URL")?,
             push_ios_topic: settings
                 .get("PUSH_IOS_TOPIC")?

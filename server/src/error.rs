@@ -90,7 +90,7 @@ impl ApiError {
         self
     }
 
-    fn into_problem(self) -> Problem {
+    pub fn into_problem(self) -> Problem {
         let detail = self.to_string();
         let (status, code, detail, field) = match self {
             Self::Rejected {

@@ -1,7 +1,13 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Each account's coupons, and the protocol by which phones synchronise them.
+//! docs/accounts.md states the rules.
 
-use crate::state::AppState;
+mod content;
+mod cursor;
+mod download;
+mod routes;
+mod store;
+mod types;
+mod write;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::build_router;
+pub use store::record_restored_revisions;
