@@ -116,7 +116,7 @@ export function createMatchdayStore(
         match.position === position ? applyResult(match, result) : match,
       );
       if (matches.some(hasBegun) && getTime() < Date.parse(stored.closesAt)) {
-        throw createFieldError('state', `cannot be a result before closesAt ${stored.closesAt}`);
+        throw new ProblemError(409, 'matchday_open', `matchday ${id} closes at ${stored.closesAt}`);
       }
       return commitWrite({ ...stored, matches });
     },
@@ -124,7 +124,7 @@ export function createMatchdayStore(
     setPrizes(id, inputs) {
       const stored = getStored(id);
       if (!stored.matches.every(isDecided)) {
-        throw createFieldError('prizes', 'cannot be set while a match is undecided');
+        throw new ProblemError(409, 'results_incomplete', `matchday ${id} has an undecided match`);
       }
       const prizes = PRIZE_CATEGORIES.flatMap((category) =>
         inputs

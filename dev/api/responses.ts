@@ -13,7 +13,7 @@ export class ProblemError extends Error {
 }
 
 export function createFieldError(field: string, detail: string): ProblemError {
-  return new ProblemError(422, 'invalid_request', `${field} ${detail}`, { field });
+  return new ProblemError(400, 'invalid_request', `${field} ${detail}`, { field });
 }
 
 export function createJsonResponse<Body>(body: Body, status = 200): Response {

@@ -2,3 +2,4 @@ import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+export const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');

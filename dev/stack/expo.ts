@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from './directories';
+import { DEV_DIRECTORY, PROJECT_DIRECTORY } from './directories';
 import { SetupError } from './setupError';
 
-export const WEB_EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
+export const WEB_EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const PHONE_EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const PHONE_PLATFORMS = ['android', 'ios'] as const;
 
@@ -22,19 +22,20 @@ export interface PhoneBundle {
 
 /** Two Expo commands at once corrupt NativeWind's cache, so callers run one at a time. */
 export function spawnExpo(
+  directory: string,
   args: string[],
   environment: Record<string, string> = {},
   stdio: StdioOptions = 'inherit',
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: PROJECT_DIRECTORY,
+    cwd: directory,
     stdio,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...environment },
   });
 }
 
-async function runExport(args: string[], environment?: Record<string, string>): Promise<void> {
-  const child = spawnExpo(['export', ...args], environment, ['ignore', 'ignore', 'inherit']);
+async function runExport(directory: string, args: string[]): Promise<void> {
+  const child = spawnExpo(directory, ['export', ...args], {}, ['ignore', 'ignore', 'inherit']);
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) throw new SetupError(`expo export ${args.join(' ')} failed.`);
 }
@@ -42,12 +43,12 @@ async function runExport(args: string[], environment?: Record<string, string>): 
 /** Exports the dev entry to `WEB_EXPORT_DIRECTORY`, unless `QUINCE_SKIP_EXPORT` is set. */
 export async function exportWebPreview(): Promise<void> {
   if (process.env.QUINCE_SKIP_EXPORT) return;
-  await runExport(['--platform', 'web', '--no-minify', './dev']);
+  await runExport(DEV_DIRECTORY, ['--platform', 'web', '--no-minify']);
 }
 
 /** Exports the production entry for Android and iOS. */
 export async function exportPhoneBundles(): Promise<PhoneBundle[]> {
-  await runExport([
+  await runExport(PROJECT_DIRECTORY, [
     ...PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
     '--source-maps',

@@ -1,9 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
-import { findFreePort, LOOPBACK_HOST } from './http';
+import { LOOPBACK_HOST } from './http';
 import { getServerBinaryPath } from './serverBinary';
-import { waitUntil } from './waitUntil';
 
 const MAX_LOG_LENGTH = 200_000;
 
@@ -15,7 +15,7 @@ export interface ServerOptions {
   port?: number;
   /** Further settings of the server. */
   environment?: Record<string, string>;
-  onOutput?(text: string): void;
+  onLog?(text: string): void;
 }
 
 export interface RunningServer {
@@ -24,7 +24,7 @@ export interface RunningServer {
   processId: number | undefined;
   /** Resolves when the process has ended, for any reason. */
   exited: Promise<void>;
-  /** The end of its standard output and error. */
+  /** The end of its standard error. */
   getLog(): string;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
@@ -36,52 +36,45 @@ export async function runServerCommand(databaseUrl: string, args: string[]): Pro
   return stdout.trim();
 }
 
-/** Starts the binary that `buildServer` built, and resolves once it is ready. */
+/** Starts the binary that `buildServer` built, and resolves once it is listening. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { host = LOOPBACK_HOST, port = await findFreePort() } = options;
-  const url = `http://${LOOPBACK_HOST}:${port}`;
   const child = spawn(getServerBinaryPath(), ['serve'], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
       DATABASE_URL: options.databaseUrl,
-      LISTEN_ADDRESS: `${host}:${port}`,
+      LISTEN_ADDRESS: `${options.host ?? LOOPBACK_HOST}:${options.port ?? 0}`,
       SMTP_URL: options.smtpUrl,
       MAIL_FROM: 'Quince <no-reply@example.com>',
       SIGN_IN_HMAC_KEY: 'development-only-key-for-sign-in-codes',
+      CORS_ORIGINS: '*',
       ...options.environment,
     },
   });
 
   let log = '';
-  const appendLog = (text: string): void => {
+  child.stderr.setEncoding('utf8').on('data', (text: string) => {
     log = (log + text).slice(-MAX_LOG_LENGTH);
-    options.onOutput?.(text);
-  };
-  child.stdout.setEncoding('utf8').on('data', appendLog);
-  child.stderr.setEncoding('utf8').on('data', appendLog);
-  child.on('error', (error) => appendLog(error.message));
-
-  let hasExited = false;
-  const exited = new Promise<void>((resolve) => {
-    child.on('close', () => {
-      hasExited = true;
-      resolve();
-    });
+    options.onLog?.(text);
   });
-  const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<void> => {
-    child.kill(signal);
-    await exited;
-  };
+  const exited = new Promise<void>((resolve) => child.on('close', () => resolve()));
 
-  try {
-    await waitUntil(`${url}/readyz`, async () => {
-      if (hasExited) throw new Error(`quince-server exited during start-up:\n${log}`);
-      return (await fetch(`${url}/readyz`).catch(() => null))?.ok;
-    });
-  } catch (error) {
-    await stop('SIGKILL');
-    throw error;
-  }
-  return { url, port, processId: child.pid, exited, getLog: () => log, stop };
+  // The server's one line of standard output is `listening on http://ADDRESS`.
+  const port = await new Promise<number>((resolve, reject) => {
+    createInterface(child.stdout).once('line', (line) => resolve(Number(line.split(':').at(-1))));
+    child.on('error', reject);
+    void exited.then(() => reject(new Error(`quince-server exited during start-up:\n${log}`)));
+  });
+
+  return {
+    url: `http://${LOOPBACK_HOST}:${port}`,
+    port,
+    processId: child.pid,
+    exited,
+    getLog: () => log,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
 }
