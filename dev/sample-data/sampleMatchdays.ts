@@ -44,7 +44,7 @@ function isSample({ number, matches }: Matchday): boolean {
   );
 }
 
-async function listSamples(admin: MatchdayAdmin): Promise<Matchday[]> {
+export async function listSamples(admin: MatchdayAdmin): Promise<Matchday[]> {
   return (await admin.listMatchdays()).filter(isSample);
 }
 

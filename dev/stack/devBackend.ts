@@ -1,6 +1,12 @@
 import type { Matchday } from '../api/types';
 import { startRelay } from '../push/relay';
-import { listSamplesInPlay, publishSamples, settleSamples } from '../sample-data/sampleMatchdays';
+import { buildLeagueCsv } from '../sample-data/league';
+import {
+  listSamples,
+  listSamplesInPlay,
+  publishSamples,
+  settleSamples,
+} from '../sample-data/sampleMatchdays';
 import { createAdminClient, type AdminClient } from './adminClient';
 import { createDatabaseIfMissing, getDatabaseUrl } from './database';
 import { findFreePort } from './http';
@@ -41,6 +47,7 @@ async function replaceAdminKey(databaseUrl: string): Promise<string> {
 async function loadSampleData(admin: AdminClient, isKickOff: boolean): Promise<void> {
   if (isKickOff) await settleSamples(admin, Infinity);
   await publishSamples(admin, Date.now());
+  await admin.importFile('football-data', buildLeagueCsv(await listSamples(admin)));
 }
 
 /** Starts the server with its stand-ins for mail, push and scores, and loads the sample data. */

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -8,6 +8,7 @@ export interface HttpService {
   /** The loopback origin, with no trailing slash. */
   url: string;
   port: number;
+  server: Server;
   close(): Promise<void>;
 }
 
@@ -22,6 +23,7 @@ export async function startHttpService(
   return {
     url: `http://${LOOPBACK_HOST}:${address.port}`,
     port: address.port,
+    server,
     async close() {
       server.close();
       server.closeAllConnections();
