@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/shared/api/client';
+import { SyncScheduler } from '@/shared/api/SyncScheduler';
 import type { Services, Unsubscribe } from '@/shared/services/types';
 import { type CouponStore, createCouponStore, getAccountOwner } from '@/state/coupons';
 import { type Session, SessionManager } from '@/state/session';
@@ -8,7 +9,6 @@ import { createCouponApi } from './couponApi';
 import { moveGuestCoupons } from './guestUpload';
 import { syncAccount } from './syncAccount';
 import type { SyncContext } from './syncContext';
-import { SyncScheduler } from './SyncScheduler';
 
 export interface AccountRuntimeOptions extends Pick<
   Services,

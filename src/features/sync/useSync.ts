@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
+import type { SyncStatus } from '@/shared/api/SyncScheduler';
 import { type SyncCounts, useSyncCounts } from '@/state/coupons';
 
 import { useAccountRuntime } from './context';
-import type { SyncStatus } from './SyncScheduler';
 
 export interface Sync extends SyncCounts {
   status: SyncStatus;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '@/shared/api/errors';
-import { MINUTE_MS, SECOND_MS } from '@/shared/time/clock';
+import { MINUTE_MS, SECOND_MS } from '../time/clock';
+import { ApiError } from './errors';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;

@@ -1,5 +1,4 @@
-import { ApiError } from '@/shared/api/errors';
-
+import { ApiError } from './errors';
 import { SyncScheduler } from './SyncScheduler';
 
 beforeEach(() => {
