@@ -27,8 +27,11 @@ pub struct Config {
     /// Peers whose `X-Forwarded-For` header is trusted.
     pub trusted_proxies: Vec<IpNet>,
     pub request_timeout: Duration,
+    /// How long a connection may take to send its next request's headers.
+    pub idle_timeout: Duration,
     pub max_socket_count: usize,
-    pub socket_send_timeout: Duration,
+    /// Also the time within which a WebSocket client must take a message or answer a ping.
+    pub socket_ping_interval: Duration,
     pub smtp_url: Url,
     pub mail_from: Mailbox,
     pub sign_in_hmac_key: String,
@@ -60,7 +63,8 @@ impl Config {
             trusted_proxies: settings.get_list("TRUSTED_PROXY")?,
             request_timeout: settings.get_seconds("REQUEST_TIMEOUT_SECONDS", 30)?,
             max_socket_count: settings.get_count("MAX_SOCKETS", 20_000)? as usize,
-            socket_send_timeout: settings.get_seconds("SOCKET_SEND_TIMEOUT_SECONDS", 10)?,
+            socket_ping_interval: settings.get_seconds("SOCKET_PING_INTERVAL_SECONDS", 45)?,
+            idle_timeout: settings.get_seconds("IDLE_TIMEOUT_SECONDS", 75)?,
             smtp_url: settings.require("SMTP_URL")?,
             mail_from: settings.require("MAIL_FROM")?,
             sign_in_hmac_key: settings.require("SIGN_IN_HMAC_KEY")?,
@@ -69,7 +73,7 @@ impl Config {
             push_relay_url: settings.get("PUSH_RELAY_URL")?,
             push_ios_topic: settings
                 .get("PUSH_IOS_TOPIC")?
-                .unwrap_or_else(|| "app.quince".to_owned()),
+                .unwrap_or_else(|| "app.quince.mobile".to_owned()),
             score_feed_url: settings.get("SCORE_FEED_URL")?,
             score_feed_interval: settings.get_seconds("SCORE_FEED_INTERVAL_SECONDS", 15)?,
         };

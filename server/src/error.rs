@@ -136,6 +136,11 @@ impl IntoResponse for ApiError {
             _ => None,
         };
         let problem = self.into_problem();
+        tracing::debug!(
+            code = problem.code,
+            detail = problem.detail,
+            "the request was refused"
+        );
         let status =
             StatusCode::from_u16(problem.status).unwrap_or(StatusCode::INTERNAL_SERVER_ERROR);
         let content_type = [(header::CONTENT_TYPE, "application/problem+json")];

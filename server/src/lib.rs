@@ -14,6 +14,7 @@ pub mod insights;
 pub mod jobs;
 pub mod live;
 pub mod matchdays;
+pub mod monitoring;
 pub mod notifications;
 pub mod rate_limit;
 pub mod server;

@@ -3,7 +3,7 @@ use clap::{Parser, Subcommand};
 use quince_server::admin::keys;
 use quince_server::config::{self, Config};
 use quince_server::server::Server;
-use quince_server::{database, http, sync_epoch};
+use quince_server::{database, http, monitoring, sync_epoch};
 use sqlx::PgPool;
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
@@ -65,6 +65,9 @@ async fn serve() -> anyhow::Result<()> {
 
     let mut terminate = signal(SignalKind::terminate())?;
     let mut interrupt = signal(SignalKind::interrupt())?;
+    if let Some(address) = config.metrics_address {
+        monitoring::start_metrics_server(address).await?;
+    }
     let server = Server::start(config).await?;
     println!("listening on http://{}", server.address);
     tokio::select! {

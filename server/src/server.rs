@@ -2,8 +2,6 @@ use std::net::SocketAddr;
 use std::time::Duration;
 
 use anyhow::Context;
-use axum::serve::ListenerExt;
-use tokio::net::TcpListener;
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::config::Config;
@@ -29,12 +27,13 @@ impl Server {
         database::apply_migrations(&state.config.database).await?;
         live::start_cache(&state, refresh_requests).await?;
 
-        let listener = TcpListener::bind(state.config.listen_address)
-            .await
+        let listener = http::bind_listener(state.config.listen_address)
             .context("cannot bind LISTEN_ADDRESS")?;
         let address = listener.local_addr()?;
         let scheduler = start_jobs(&state).await?;
-        spawn_http_server(&state, listener);
+        state
+            .tasks
+            .spawn(http::accept_connections(state.clone(), listener));
         tracing::info!(%address, "the server started");
         Ok(Self {
             address,
@@ -68,16 +67,4 @@ async fn start_jobs(state: &AppState) -> anyhow::Result<JobScheduler> {
     feed::start_jobs(state, &scheduler).await?;
     scheduler.start().await?;
     Ok(scheduler)
-}
-
-fn spawn_http_server(state: &AppState, listener: TcpListener) {
-    let listener = listener.tap_io(|stream| {
-        if let Err(error) = stream.set_nodelay(true) {
-            tracing::debug!(%error, "cannot set TCP_NODELAY");
-        }
-    });
-    let service = http::build_router(state).into_make_service_with_connect_info::<SocketAddr>();
-    let server = axum::serve(listener, service)
-        .with_graceful_shutdown(state.shutdown.clone().cancelled_owned());
-    state.tasks.spawn(server.into_future());
 }

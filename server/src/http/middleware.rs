@@ -8,6 +8,7 @@ use tower_http::cors::{AllowOrigin, CorsLayer};
 use tracing::Span;
 
 use crate::error::ApiError;
+use crate::monitoring::count_request;
 
 /// An import may hold many seasons.
 const IMPORT_TIMEOUT_FACTOR: u32 = 10;
@@ -38,11 +39,9 @@ pub async fn record_request(request: Request, next: Next) -> Response {
     let route = get_route(&request).to_owned();
     let start = Instant::now();
     let response = next.run(request).await;
-    let status = response.status().as_str().to_owned();
     metrics::histogram!("quince_http_request_duration_seconds", "route" => route.clone())
         .record(start.elapsed());
-    metrics::counter!("quince_http_requests_total", "route" => route, "status" => status)
-        .increment(1);
+    count_request(route, response.status());
     response
 }
 

@@ -11,5 +11,5 @@ mod sockets;
 
 pub use cache::MatchdayCache;
 pub use refresher::start_cache;
-pub use routes::build_router;
+pub use routes::{build_router, serve_current_directly};
 pub use sockets::Sockets;

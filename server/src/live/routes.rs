@@ -1,6 +1,7 @@
 use axum::extract::ws::WebSocketUpgrade;
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::{Request, State};
+use axum::http::{Method, header};
 use axum::response::Response;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -11,7 +12,10 @@ use super::sockets::accept_socket;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{Path, Query};
 use crate::matchdays::Matchday;
+use crate::monitoring::count_request;
 use crate::state::AppState;
+
+const CURRENT_PATH: &str = "/v1/matchdays/current";
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -21,9 +25,26 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(follow_matchdays))
 }
 
+/// Answers the request that every phone polls without the router and its middleware, which cost
+/// more than the cached response itself. A browser sends `Origin`, and takes the router for CORS.
+pub fn serve_current_directly<B>(state: &AppState, request: &Request<B>) -> Option<Response> {
+    let is_poll = request.uri().path() == CURRENT_PATH
+        && request.method() == Method::GET
+        && !request.headers().contains_key(header::ORIGIN);
+    is_poll.then(|| {
+        let response = state
+            .cache
+            .load_snapshot()
+            .current
+            .to_response(request.headers());
+        count_request(CURRENT_PATH, response.status());
+        response
+    })
+}
+
 /// Get the matchdays on sale or in play, and the latest finished one
 #[utoipa::path(
-    get, path = "/v1/matchdays/current", tag = "matchdays",
+    get, path = CURRENT_PATH, tag = "matchdays",
     responses((status = 200, description = "Empty before any is published", body = CurrentMatchdays))
 )]
 async fn get_current_matchdays(State(state): State<AppState>, request: Request) -> Response {

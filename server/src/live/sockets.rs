@@ -1,19 +1,17 @@
+use std::pin::pin;
 use std::sync::Arc;
-use std::time::Duration;
 
 use axum::extract::ws::{CloseFrame, Message, Utf8Bytes, WebSocket, WebSocketUpgrade, close_code};
 use axum::response::Response;
 use bytes::Bytes;
 use tokio::sync::{Semaphore, broadcast};
-use tokio::time::{sleep, timeout};
+use tokio::time::{Instant, sleep, timeout};
 
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 /// A client that falls this many messages behind is dropped; it refetches when it reconnects.
 const MAX_BACKLOG: usize = 64;
-/// Below the 60 s after which common proxies close an idle connection.
-const PING_INTERVAL: Duration = Duration::from_secs(45);
 /// Clients send only control frames, which have at most 125 bytes of payload.
 const MAX_INCOMING_SIZE: usize = 256;
 
@@ -58,36 +56,59 @@ pub fn accept_socket(state: AppState, upgrade: WebSocketUpgrade) -> ApiResult<Re
         .max_message_size(MAX_INCOMING_SIZE)
         .max_frame_size(MAX_INCOMING_SIZE)
         .on_upgrade(move |mut socket| async move {
-            forward_messages(&state, &mut socket, messages).await;
+            let gauge = metrics::gauge!("quince_sockets");
+            gauge.increment(1);
+            let reason = forward_messages(&state, &mut socket, messages).await;
+            gauge.decrement(1);
+            metrics::counter!("quince_sockets_closed_total", "reason" => reason).increment(1);
             drop((permit, task_token));
         }))
 }
 
+/// Returns the reason why the connection ended.
 async fn forward_messages(
     state: &AppState,
     socket: &mut WebSocket,
     mut messages: broadcast::Receiver<Utf8Bytes>,
-) {
+) -> &'static str {
+    let ping_interval = state.config.socket_ping_interval;
+    let mut ping_timer = pin!(sleep(ping_interval));
+    let mut shutdown = pin!(state.shutdown.child_token().cancelled_owned());
+    let mut is_awaiting_pong = false;
     loop {
         let message = tokio::select! {
+            biased;
             received = messages.recv() => match received {
                 Ok(text) => Message::Text(text),
-                Err(_) => return,
+                Err(_) => return "slow",
             },
             incoming = socket.recv() => match incoming {
-                Some(Ok(_)) => continue,
-                _ => return,
+                Some(Ok(message)) => {
+                    is_awaiting_pong &= !matches!(message, Message::Pong(_));
+                    continue;
+                }
+                _ => return "client",
             },
-            () = sleep(PING_INTERVAL) => Message::Ping(Bytes::new()),
-            () = state.shutdown.cancelled() => Message::Close(Some(CloseFrame {
+            // Kernel buffers hide a client that stopped reading for megabytes; a missing pong shows it.
+            () = &mut ping_timer => {
+                if is_awaiting_pong {
+                    return "slow";
+                }
+                is_awaiting_pong = true;
+                ping_timer.as_mut().reset(Instant::now() + ping_interval);
+                Message::Ping(Bytes::new())
+            }
+            () = &mut shutdown => Message::Close(Some(CloseFrame {
                 code: close_code::RESTART,
                 reason: Utf8Bytes::default(),
             })),
         };
-        let is_last = matches!(message, Message::Close(_));
-        let outcome = timeout(state.config.socket_send_timeout, socket.send(message)).await;
-        if is_last || !matches!(outcome, Ok(Ok(()))) {
-            return;
+        let is_closing = matches!(message, Message::Close(_));
+        match timeout(ping_interval, socket.send(message)).await {
+            _ if is_closing => return "shutdown",
+            Ok(Ok(())) => {}
+            Ok(Err(_)) => return "client",
+            Err(_) => return "slow",
         }
     }
 }

@@ -1,14 +1,13 @@
 use std::fmt;
 
-use serde::Deserialize;
+use serde::de::{self, Deserialize, Deserializer, Visitor};
 
 use crate::error::{ApiError, ApiResult};
 
 const MAX_NUMBER: i16 = 99;
 
 /// A season and a number, written `2026-27-23`.
-#[derive(Clone, Debug, PartialEq, Eq, PartialOrd, Ord, Deserialize)]
-#[serde(try_from = "String")]
+#[derive(Clone, Debug, PartialEq, Eq, PartialOrd, Ord)]
 pub struct MatchdayId {
     pub season: String,
     pub number: i16,
@@ -43,11 +42,24 @@ impl MatchdayId {
     }
 }
 
-impl TryFrom<String> for MatchdayId {
-    type Error = ApiError;
+/// Fails inside the visitor, where axum attaches the path parameter's name to the error.
+impl<'de> Deserialize<'de> for MatchdayId {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        struct IdVisitor;
 
-    fn try_from(text: String) -> ApiResult<Self> {
-        Self::parse(&text)
+        impl Visitor<'_> for IdVisitor {
+            type Value = MatchdayId;
+
+            fn expecting(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+                formatter.write_str("a matchday id")
+            }
+
+            fn visit_str<E: de::Error>(self, text: &str) -> Result<MatchdayId, E> {
+                MatchdayId::parse(text).map_err(E::custom)
+            }
+        }
+
+        deserializer.deserialize_str(IdVisitor)
     }
 }
 

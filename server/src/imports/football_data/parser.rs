@@ -121,7 +121,9 @@ fn parse_score(row: &Row) -> Result<Option<Score>, CsvError> {
         (Some(home), Some(away)) => Some(Score { home, away }),
         (None, None) => None,
         _ => {
-            return Err(row.build_error("FTHG and FTAG must both be filled or both be empty".into()));
+            return Err(
+                row.build_error("FTHG and FTAG must both be filled or both be empty".into())
+            );
         }
     };
     let expected_result = score.map(|score| match score.home.cmp(&score.away) {

@@ -1,16 +1,20 @@
 mod client;
+mod cluster;
 mod database;
 mod matchdays;
 mod process;
 mod server;
+mod socket;
 
 use std::time::Duration;
 
 pub use client::{ApiClient, TestResponse, send_request};
+pub use cluster::{TestCluster, find_postgres_program};
 pub use database::TestDatabase;
 pub use matchdays::*;
 pub use process::{ServerProcess, create_command};
 pub use server::TestServer;
+pub use socket::TestSocket;
 
 /// Generous, because it is reached only by a test that fails.
 pub const TEST_TIMEOUT: Duration = Duration::from_secs(60);
