@@ -24,7 +24,8 @@ const HITS_BY_CATEGORY = [
   ['c11', 11],
   ['c10', 10],
 ] as const;
-const HOME_FAVOURITES = Array(14).fill({ '1': 0.5, X: 0.3, '2': 0.2 });
+const HOME_FAVOURITES = { rows: Array(14).fill({ '1': 0.5, X: 0.3, '2': 0.2 }), pleno: null };
+const NO_PERCENTAGES = { rows: [], pleno: null };
 
 /** Scores every column against every outcome of the undecided rows. */
 function listOutcomes(coupon: Bets, signs: string, probabilities: SignProbabilities[]) {
@@ -49,7 +50,7 @@ it('agrees with scoring every outcome of the undecided rows', () => {
       const signs = `${firstSigns}----${listColumns(coupon)[0]!.slice(6)}`;
       const outcomes = listOutcomes(coupon, signs, probabilities);
 
-      const { byCategory } = calculatePrizeChances(coupon, buildResults(signs), probabilities);
+      const { byCategory } = calculatePrizeChances(coupon, buildResults(signs), { rows: probabilities, pleno: null });
 
       for (const [category, minHits] of HITS_BY_CATEGORY) {
         const expected = outcomes.reduce(
@@ -101,7 +102,7 @@ it('counts a repeated column once', () => {
 it('uses equal thirds for an undecided row without percentages', () => {
   const coupon = buildBets({ picks: buildPicks('1X') });
 
-  const chances = calculatePrizeChances(coupon, buildResults(`-${'1'.repeat(13)}`), []);
+  const chances = calculatePrizeChances(coupon, buildResults(`-${'1'.repeat(13)}`), NO_PERCENTAGES);
 
   expect(chances.byCategory.c14).toBeCloseTo(2 / 3);
   expect(chances.equalThirdsRowCount).toBe(1);
@@ -114,7 +115,14 @@ it.each([
 ])(
   'with 14 hits and the Pleno result %s gives the special prize a chance of %d',
   (pleno, expected) => {
-    const chances = calculatePrizeChances(buildBets(), buildResults('1'.repeat(14), pleno), []);
+    const chances = calculatePrizeChances(buildBets(), buildResults('1'.repeat(14), pleno), NO_PERCENTAGES);
     expect(chances.byCategory.special).toBe(expected);
   },
 );
+
+it("multiplies the two teams' goal percentages for an undecided Pleno", () => {
+  const goals = { '0': 0.2, '1': 0.4, '2': 0.3, M: 0.1 };
+  const probabilities = { rows: [], pleno: { home: goals, away: goals } };
+  const chances = calculatePrizeChances(buildBets(), buildResults('1'.repeat(14)), probabilities);
+  expect(chances.byCategory.special).toBeCloseTo(0.4 * 0.2);
+});

@@ -7,7 +7,7 @@ import {
   type VariableRow,
 } from './missDistribution';
 import { derivePicks } from './picks';
-import { getSignProbabilities, type RowProbabilities } from './probabilities';
+import { getSignProbabilities, type MatchdayProbabilities, type RowProbabilities } from './probabilities';
 import { getResultPleno, getResultSigns, isSamePleno } from './results';
 import {
   PLENO_GOALS,
@@ -26,8 +26,8 @@ export interface PrizeChances {
   isEstimate: boolean;
   /** Undecided rows without percentages, which count each sign as one third. */
   equalThirdsRowCount: number;
-  /** Percentages say nothing about goals, so an undecided Pleno counts as 1 in 16. */
-  isPlenoUndecided: boolean;
+  /** The Pleno is not picked or has no percentages, and counts as 1 in 16. */
+  isPlenoUniform: boolean;
 }
 
 /** `pleno` is null while the editor's draft has none. */
@@ -40,11 +40,11 @@ const MAX_ENUMERATED_ROW_COUNT = 9;
 export function calculatePrizeChances(
   bets: ChanceBets,
   matchday: MatchdayResults,
-  probabilities: RowProbabilities,
+  probabilities: MatchdayProbabilities,
 ): PrizeChances {
   const resultSigns = getResultSigns(matchday);
   const rows = resultSigns.map((sign, rowIndex) =>
-    sign ? getCertainProbabilities(sign) : getSignProbabilities(probabilities, rowIndex),
+    sign ? getCertainProbabilities(sign) : getSignProbabilities(probabilities.rows, rowIndex),
   );
   const { distribution, isEstimate } = bets.columns
     ? getColumnMisses([...new Set(bets.columns)], resultSigns, rows)
@@ -56,14 +56,11 @@ export function calculatePrizeChances(
     );
 
   const resultPleno = getResultPleno(matchday);
-  const plenoProbability =
-    resultPleno && bets.pleno
-      ? Number(isSamePleno(resultPleno, bets.pleno))
-      : 1 / PLENO_GOALS.length ** 2;
+  const plenoProbability = getPlenoProbability(bets.pleno, resultPleno, probabilities);
 
   return {
     byCategory: {
-      special: sumUpTo(0) * plenoProbability,
+      special: sumUpTo(0) * (plenoProbability ?? 1 / PLENO_GOALS.length ** 2),
       c14: sumUpTo(0),
       c13: sumUpTo(1),
       c12: sumUpTo(2),
@@ -71,9 +68,19 @@ export function calculatePrizeChances(
       c10: sumUpTo(4),
     },
     isEstimate,
-    equalThirdsRowCount: resultSigns.filter((sign, index) => !sign && !probabilities[index]).length,
-    isPlenoUndecided: resultPleno === null,
+    equalThirdsRowCount: resultSigns.filter((sign, index) => !sign && !probabilities.rows[index]).length,
+    isPlenoUniform: plenoProbability === null,
   };
+}
+
+function getPlenoProbability(
+  pleno: Pleno | null,
+  resultPleno: Pleno | null,
+  { pleno: goals }: MatchdayProbabilities,
+): number | null {
+  if (!pleno) return null;
+  if (resultPleno) return Number(isSamePleno(resultPleno, pleno));
+  return goals && goals.home[pleno.home] * goals.away[pleno.away];
 }
 
 function getCertainProbabilities(sign: Sign): SignProbabilities {

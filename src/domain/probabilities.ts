@@ -1,8 +1,16 @@
 import { listSigns } from './picks';
-import type { SignProbabilities } from './types';
+import type { PlenoGoals, SignProbabilities } from './types';
 
 /** One entry a row; null, or no entry, for a row without percentages. */
 export type RowProbabilities = readonly (SignProbabilities | null)[];
+
+/** The probability of each goal count of one team; the four sum to 1. */
+export type GoalProbabilities = Record<PlenoGoals, number>;
+
+export interface MatchdayProbabilities {
+  rows: RowProbabilities;
+  pleno: { home: GoalProbabilities; away: GoalProbabilities } | null;
+}
 
 const EQUAL_THIRDS: SignProbabilities = { '1': 1 / 3, X: 1 / 3, '2': 1 / 3 };
 

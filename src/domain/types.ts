@@ -12,6 +12,7 @@ export type PrizeCategory = (typeof PRIZE_CATEGORIES)[number];
 /** Rows 1 to 14 take signs; match 15 takes the Pleno. */
 export const ROW_COUNT = 14;
 export const PLENO_POSITION = 15;
+export const MIN_PRIZE_HITS = 10;
 export const MAX_BET_COUNT = 5000;
 export const MAX_NAME_LENGTH = 60;
 

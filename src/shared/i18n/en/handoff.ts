@@ -1,1 +1,62 @@
-export const handoff = {};
+export const handoff = {
+  title: 'Validate with operator',
+  total: "To pay on the operator's site",
+  coupons_one: '1 coupon',
+  coupons_other: '{{count, number}} coupons',
+  closes: 'Closes {{time}}',
+  alreadyBought: 'Bought, not included',
+  purchase: {
+    title: "You buy on the operator's own site",
+    message: "Quince takes no bets or money. Only the operator's receipt is a bet.",
+  },
+  loneBet: {
+    title: 'The operator sells at least 2 bets a ticket',
+    message: 'A single bet needs a second one with the same Pleno al 15. Quince adds none for you.',
+  },
+  overLimit: {
+    title: '{{excess}} over your monthly limit',
+    message: 'With these coupons you would spend {{total}} this month. Your limit is {{limit}}.',
+  },
+  whatToMark: 'What to mark',
+  ticket: {
+    title: 'Ticket {{number}}',
+    simple: 'Simple',
+    multiple: 'Multiple',
+    official: 'Official reduction {{number}}',
+    officialNote:
+      "Choose reduction {{number}} on the operator's ticket before marking these signs, or you will pay for the full multiple.",
+    lone: 'Needs a second bet',
+    row: 'Match {{position}}, {{homeTeam}} v {{awayTeam}}: {{signs}}',
+    openPrefilled: 'Open with these signs',
+  },
+  copy: 'Copy',
+  copied: 'Signs copied',
+  copyFailure: "Couldn't copy the signs",
+  open: "Open operator's site",
+  markBought: 'Mark as bought',
+  marked_one: 'Marked as bought',
+  marked_other: '{{count}} coupons marked as bought',
+  unmarked_one: 'No longer marked as bought',
+  unmarked_other: '{{count}} coupons no longer marked as bought',
+  markFailure: "Couldn't save the change on this phone. Try again.",
+  bought: {
+    title: 'All marked as bought',
+    message: "Keep the operator's receipt: it is your only proof of the bet.",
+    done: 'Done',
+  },
+  closed: {
+    title: 'Sales have closed',
+    message: 'This matchday can no longer be played. If you bought in time, you can still mark it.',
+  },
+  missing: {
+    title: 'These coupons are gone',
+    message: 'They were deleted, perhaps on another phone.',
+  },
+  share: {
+    game: 'La Quiniela',
+    officialNote: 'Mark these signs as official reduction {{number}}.',
+    columnsNote: 'Only the columns at the end are played, not every combination of these signs.',
+    pasteHint: 'To get this coupon, paste this message into Import bets in Quince.',
+    failure: "Couldn't open the share sheet",
+  },
+};
