@@ -50,7 +50,10 @@ it('agrees with scoring every outcome of the undecided rows', () => {
       const signs = `${firstSigns}----${listColumns(coupon)[0]!.slice(6)}`;
       const outcomes = listOutcomes(coupon, signs, probabilities);
 
-      const { byCategory } = calculatePrizeChances(coupon, buildResults(signs), { rows: probabilities, pleno: null });
+      const { byCategory } = calculatePrizeChances(coupon, buildResults(signs), {
+        rows: probabilities,
+        pleno: null,
+      });
 
       for (const [category, minHits] of HITS_BY_CATEGORY) {
         const expected = outcomes.reduce(
@@ -115,7 +118,11 @@ it.each([
 ])(
   'with 14 hits and the Pleno result %s gives the special prize a chance of %d',
   (pleno, expected) => {
-    const chances = calculatePrizeChances(buildBets(), buildResults('1'.repeat(14), pleno), NO_PERCENTAGES);
+    const chances = calculatePrizeChances(
+      buildBets(),
+      buildResults('1'.repeat(14), pleno),
+      NO_PERCENTAGES,
+    );
     expect(chances.byCategory.special).toBe(expected);
   },
 );

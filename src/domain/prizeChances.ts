@@ -7,7 +7,11 @@ import {
   type VariableRow,
 } from './missDistribution';
 import { derivePicks } from './picks';
-import { getSignProbabilities, type MatchdayProbabilities, type RowProbabilities } from './probabilities';
+import {
+  getSignProbabilities,
+  type MatchdayProbabilities,
+  type RowProbabilities,
+} from './probabilities';
 import { getResultPleno, getResultSigns, isSamePleno } from './results';
 import {
   PLENO_GOALS,
@@ -68,7 +72,8 @@ export function calculatePrizeChances(
       c10: sumUpTo(4),
     },
     isEstimate,
-    equalThirdsRowCount: resultSigns.filter((sign, index) => !sign && !probabilities.rows[index]).length,
+    equalThirdsRowCount: resultSigns.filter((sign, index) => !sign && !probabilities.rows[index])
+      .length,
     isPlenoUniform: plenoProbability === null,
   };
 }

@@ -1,15 +1,105 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useMatchday, useMatchdayLoadState } from '@/features/matchday/hooks';
+import { parseMatchdayId } from '@/features/matchday/matchdayId';
+import { getMatchdayStatus, hasClosed } from '@/features/matchday/matchdayStatus';
+import { CouponReadFailure } from '@/features/tools/CouponReadFailure';
+import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { LoadFailure } from '@/shared/components/feedback/LoadState';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '@/shared/components/feedback/Skeleton';
 import { StackHeader } from '@/shared/components/layout/Header';
 import { Screen } from '@/shared/components/layout/Screen';
+import { ScreenContent } from '@/shared/components/layout/ScreenContent';
+import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
+import { useClockValue } from '@/shared/time/context';
+import { useCoupons } from '@/state/coupons';
 
-export function HandoffScreen(
-  _props: StaticScreenProps<{ matchdayId: string; couponIds: string[] }>,
-): ReactElement {
+import { HandoffTickets } from './HandoffTickets';
+import { useSetBought } from './useSetBought';
+
+type HandoffParams = { matchdayId: string; couponIds: string[] };
+
+function HandoffContent({ matchdayId, couponIds }: HandoffParams): ReactElement {
+  const { t } = useTranslation(['handoff', 'common', 'tools']);
+  const navigation = useNavigation();
+  const matchday = useMatchday(matchdayId);
+  const loadState = useMatchdayLoadState(matchdayId);
+  const { status, coupons, retry } = useCoupons([matchdayId]);
+  const isClosed = useClockValue((now) => matchday && hasClosed(getMatchdayStatus(matchday, now)));
+  const setBought = useSetBought();
+
+  const selection = coupons
+    .map((coupon, index) => ({
+      coupon,
+      title: coupon.name ?? t('tools:import.couponTitle', { number: index + 1 }),
+    }))
+    .filter(({ coupon }) => couponIds.includes(coupon.id));
+  const unboughtCoupons = selection.flatMap(({ coupon }) => (coupon.boughtAt ? [] : [coupon]));
+  const markBought = (): void => void setBought(unboughtCoupons, true);
+
+  if (matchday && !isClosed && unboughtCoupons.length > 0) {
+    return <HandoffTickets matchday={matchday} selection={selection} onMarkBought={markBought} />;
+  }
+
+  const renderNotice = (): ReactElement => {
+    if (status === 'error') return <CouponReadFailure onRetry={retry} />;
+    if (!matchday && loadState.isError) return <LoadFailure query={loadState} />;
+    if (!matchday || status === 'loading') {
+      return (
+        <Skeleton>
+          <SkeletonBlock className="h-44 rounded-hero" />
+          <SkeletonRows count={6} />
+        </Skeleton>
+      );
+    }
+    if (unboughtCoupons.length > 0) {
+      const action = { label: t('markBought'), variant: 'secondary', onPress: markBought } as const;
+      return (
+        <EmptyState
+          icon="lock-closed-outline"
+          tone="warning"
+          title={t('closed.title')}
+          message={t('closed.message')}
+          action={action}
+        />
+      );
+    }
+    const action = { label: t('bought.done'), onPress: navigation.goBack };
+    return selection.length > 0 ? (
+      <EmptyState
+        icon="receipt-outline"
+        tone="link"
+        title={t('bought.title')}
+        message={t('bought.message')}
+        action={action}
+      />
+    ) : (
+      <EmptyState
+        icon="ticket-outline"
+        tone="muted"
+        title={t('missing.title')}
+        message={t('missing.message')}
+        action={action}
+      />
+    );
+  };
+  return (
+    <ScreenContent>
+      {renderNotice()}
+      <ResponsiblePlay />
+    </ScreenContent>
+  );
+}
+
+export function HandoffScreen({ route }: StaticScreenProps<HandoffParams>): ReactElement {
+  const { t } = useTranslation(['handoff', 'common']);
+  const { number } = parseMatchdayId(route.params.matchdayId);
   return (
     <Screen>
-      <StackHeader title="HandoffScreen" />
+      <StackHeader title={t('title')} subtitle={t('common:matchday', { number })} />
+      <HandoffContent {...route.params} />
     </Screen>
   );
 }

@@ -21,9 +21,17 @@ function describeColumns(coupon: CouponContent, t: HandoffTranslator): string[] 
 }
 
 /** `matches` may be empty when the matchday is not on the phone; the rows then name no teams. */
-export function formatShareText(coupon: CouponContent, matches: readonly Match[], t: HandoffTranslator): string {
+export function formatShareText(
+  coupon: CouponContent,
+  matches: readonly Match[],
+  t: HandoffTranslator,
+): string {
   const { number } = parseMatchdayId(coupon.matchdayId);
-  const title = [t('share.game'), t('common:matchday', { number }), toSingleLine(coupon.name ?? '')];
+  const title = [
+    t('share.game'),
+    t('common:matchday', { number }),
+    toSingleLine(coupon.name ?? ''),
+  ];
   const plenoMark = `${formatPleno(coupon.pleno)} (${t('common:pleno')})`;
   return [
     title.filter(Boolean).join(' · '),

@@ -16,11 +16,25 @@ interface AmountFieldProps {
 }
 
 /** An amount in euros, typed or chosen from presets. */
-export function AmountField({ label, text, onChangeText, presetAmounts, error }: AmountFieldProps): ReactElement {
+export function AmountField({
+  label,
+  text,
+  onChangeText,
+  presetAmounts,
+  error,
+}: AmountFieldProps): ReactElement {
   const { formatRoundMoney } = useFormatters();
   return (
     <View className="gap-1">
-      <TextField label={label} value={text} onChangeText={onChangeText} inputMode="decimal" returnKeyType="done" selectTextOnFocus error={error} />
+      <TextField
+        label={label}
+        value={text}
+        onChangeText={onChangeText}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+        error={error}
+      />
       <View className="flex-row flex-wrap gap-x-2">
         {presetAmounts.map((euros) => (
           <Pill

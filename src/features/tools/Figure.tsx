@@ -15,7 +15,12 @@ interface FigureProps {
 export function Figure({ label, value, tone, isRightAligned = false }: FigureProps): ReactElement {
   const alignment = isRightAligned ? 'text-right' : '';
   return (
-    <View accessible role="img" aria-label={`${label}: ${value}`} className="shrink grow justify-between">
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${value}`}
+      className="shrink grow justify-between"
+    >
       <Text size="xs" tone="muted" className={alignment}>
         {label}
       </Text>

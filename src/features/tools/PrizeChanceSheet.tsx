@@ -69,7 +69,12 @@ function PrizeChanceDetails(input: PrizeChanceInput): ReactElement {
       </HeroCard>
       <Card className="gap-3 p-4">
         {PRIZE_CATEGORIES.map((category) => (
-          <CategoryRow key={category} category={category} probability={byCategory[category]} isEstimate={isEstimate} />
+          <CategoryRow
+            key={category}
+            category={category}
+            probability={byCategory[category]}
+            isEstimate={isEstimate}
+          />
         ))}
       </Card>
       {isEstimate && <Note>{t('chance.estimateNote')}</Note>}
@@ -85,7 +90,11 @@ interface PrizeChanceSheetProps extends PrizeChanceInput {
   onClose(): void;
 }
 
-export function PrizeChanceSheet({ isVisible, onClose, ...input }: PrizeChanceSheetProps): ReactElement {
+export function PrizeChanceSheet({
+  isVisible,
+  onClose,
+  ...input
+}: PrizeChanceSheetProps): ReactElement {
   const { t } = useTranslation('tools');
   return (
     <BottomSheet isVisible={isVisible} title={t('chance.title')} onClose={onClose}>

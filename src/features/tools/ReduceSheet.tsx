@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countCombinations } from '@/domain/picks';
-import { countReducedBets, findOfficialReduction, GUARANTEED_HITS, type Reduction } from '@/domain/reductions';
+import {
+  countReducedBets,
+  findOfficialReduction,
+  GUARANTEED_HITS,
+  type Reduction,
+} from '@/domain/reductions';
 import { MIN_PRIZE_HITS } from '@/domain/types';
 import type { Matchday } from '@/shared/api/types';
 import { Banner } from '@/shared/components/feedback/Banner';
@@ -21,11 +26,19 @@ interface ReductionChoiceProps {
   onSelect(reduction: Reduction | null): void;
 }
 
-function ReductionChoice({ onClose, matchday, picks, reduction, onSelect }: ReductionChoiceProps): ReactElement {
+function ReductionChoice({
+  onClose,
+  matchday,
+  picks,
+  reduction,
+  onSelect,
+}: ReductionChoiceProps): ReactElement {
   const { t } = useTranslation('tools');
   const fullBetCount = countCombinations(picks);
   if (fullBetCount === 1) {
-    return <Banner tone="link" icon="information-circle-outline" title={t('reduce.needsMultiple')} />;
+    return (
+      <Banner tone="link" icon="information-circle-outline" title={t('reduce.needsMultiple')} />
+    );
   }
 
   const prices = { fullBetCount, betPriceCents: matchday.betPriceCents };
@@ -55,7 +68,9 @@ function ReductionChoice({ onClose, matchday, picks, reduction, onSelect }: Redu
             {...prices}
             title={t('bets.official', { number: official.number })}
             note={t(
-              official.guaranteedHits < MIN_PRIZE_HITS ? 'reduce.officialNoPrizeNote' : 'reduce.officialNote',
+              official.guaranteedHits < MIN_PRIZE_HITS
+                ? 'reduce.officialNoPrizeNote'
+                : 'reduce.officialNote',
               { hits: official.guaranteedHits },
             )}
             betCount={official.columns.length}
@@ -69,8 +84,12 @@ function ReductionChoice({ onClose, matchday, picks, reduction, onSelect }: Redu
             {...prices}
             title={t('reduce.guarantee', { hits: guaranteedHits })}
             note={t('reduce.guaranteeNote')}
-            betCount={countReducedBets(picks, { kind: 'guarantee', guaranteedHits }) ?? fullBetCount}
-            isSelected={selected?.kind === 'guarantee' && selected.guaranteedHits === guaranteedHits}
+            betCount={
+              countReducedBets(picks, { kind: 'guarantee', guaranteedHits }) ?? fullBetCount
+            }
+            isSelected={
+              selected?.kind === 'guarantee' && selected.guaranteedHits === guaranteedHits
+            }
             onPress={() => selectReduction({ kind: 'guarantee', guaranteedHits })}
           />
         ))}
@@ -79,7 +98,10 @@ function ReductionChoice({ onClose, matchday, picks, reduction, onSelect }: Redu
   );
 }
 
-export function ReduceSheet({ isVisible, ...choice }: ReductionChoiceProps & { isVisible: boolean }): ReactElement {
+export function ReduceSheet({
+  isVisible,
+  ...choice
+}: ReductionChoiceProps & { isVisible: boolean }): ReactElement {
   const { t } = useTranslation('tools');
   return (
     <BottomSheet isVisible={isVisible} title={t('reduce.title')} onClose={choice.onClose}>

@@ -20,13 +20,24 @@ interface ReductionOptionProps {
   onPress(): void;
 }
 
-export function ReductionOption({ title, note, betCount, fullBetCount, betPriceCents, isSelected, onPress }: ReductionOptionProps): ReactElement {
+export function ReductionOption({
+  title,
+  note,
+  betCount,
+  fullBetCount,
+  betPriceCents,
+  isSelected,
+  onPress,
+}: ReductionOptionProps): ReactElement {
   const { t } = useTranslation('tools');
   const { formatMoney } = useFormatters();
   const total = useFormatBetTotal()(betCount, betPriceCents);
   const isOverLimit = betCount > MAX_BET_COUNT;
   const savingCents = (fullBetCount - betCount) * betPriceCents;
-  const saving = savingCents > 0 && !isOverLimit ? t('reduce.saving', { amount: formatMoney(savingCents) }) : null;
+  const saving =
+    savingCents > 0 && !isOverLimit
+      ? t('reduce.saving', { amount: formatMoney(savingCents) })
+      : null;
   const description = isOverLimit ? t('reduce.overLimit', { limit: MAX_BET_COUNT }) : note;
   const idleTone = isOverLimit ? 'disabled' : 'muted';
 
@@ -39,7 +50,11 @@ export function ReductionOption({ title, note, betCount, fullBetCount, betPriceC
       onPress={() => onPress()}
       className={`flex-row gap-3 rounded-card border p-3 active:opacity-70 ${isSelected ? 'border-primary bg-primary/10' : 'border-elevated bg-surface'}`}
     >
-      <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} size={22} tone={isSelected ? 'primary' : idleTone} />
+      <Icon
+        name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+        size={22}
+        tone={isSelected ? 'primary' : idleTone}
+      />
       <View className="flex-1 gap-1">
         <Text weight="bold" tone={isOverLimit ? 'muted' : 'default'}>
           {title}

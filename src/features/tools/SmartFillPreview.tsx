@@ -22,7 +22,12 @@ interface SmartFillPreviewProps {
   picks: string[];
 }
 
-export function SmartFillPreview({ matchday, probabilities, originalPicks, picks }: SmartFillPreviewProps): ReactElement {
+export function SmartFillPreview({
+  matchday,
+  probabilities,
+  originalPicks,
+  picks,
+}: SmartFillPreviewProps): ReactElement {
   const { t } = useTranslation(['tools', 'common']);
   const formatBetTotal = useFormatBetTotal();
   const formatChance = useFormatChance();
@@ -35,13 +40,22 @@ export function SmartFillPreview({ matchday, probabilities, originalPicks, picks
         <Text size="lg" weight="heavy" isTabular>
           {formatBetTotal(countCombinations(picks), matchday.betPriceCents)}
         </Text>
-        <View accessible role="img" aria-label={t('smartFill.preview', { picks: picks.join(', ') })}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('smartFill.preview', { picks: picks.join(', ') })}
+        >
           <SignStrip signs={picks} states={originalPicks.map((pick) => (pick ? 'idle' : 'live'))} />
         </View>
         <Divider />
         <View className="flex-row gap-3">
           <Figure label={t('common:categories.c14')} value={formatChance(byCategory.c14)} />
-          <Figure label={t('chance.title')} value={formatChance(byCategory.c10)} tone="primary" isRightAligned />
+          <Figure
+            label={t('chance.title')}
+            value={formatChance(byCategory.c10)}
+            tone="primary"
+            isRightAligned
+          />
         </View>
       </Card>
       {equalThirdsRowCount > 0 && <Note>{t('equalThirds', { count: equalThirdsRowCount })}</Note>}

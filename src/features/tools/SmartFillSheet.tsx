@@ -27,7 +27,13 @@ interface SmartFillSheetProps {
   onApply(picks: string[]): void;
 }
 
-export function SmartFillSheet({ isVisible, onClose, matchday, picks, onApply }: SmartFillSheetProps): ReactElement {
+export function SmartFillSheet({
+  isVisible,
+  onClose,
+  matchday,
+  picks,
+  onApply,
+}: SmartFillSheetProps): ReactElement {
   const { t } = useTranslation('tools');
   const { formatMoney } = useFormatters();
   const probabilities = useProbabilities(matchday.id);
@@ -49,7 +55,9 @@ export function SmartFillSheet({ isVisible, onClose, matchday, picks, onApply }:
   const { betPriceCents } = matchday;
   const budgetCents = parseAmountCents(budgetText);
   const filledPicks =
-    budgetCents === null ? null : fillSmartPicks(picks, probabilities.rows, { budgetCents, betPriceCents });
+    budgetCents === null
+      ? null
+      : fillSmartPicks(picks, probabilities.rows, { budgetCents, betPriceCents });
   const budgetError =
     budgetCents === null
       ? t('amountError')
@@ -63,7 +71,14 @@ export function SmartFillSheet({ isVisible, onClose, matchday, picks, onApply }:
   return (
     <BottomSheet
       {...sheet}
-      footer={<Button label={t('smartFill.apply')} icon="sparkles" isDisabled={!filledPicks} onPress={applyPicks} />}
+      footer={
+        <Button
+          label={t('smartFill.apply')}
+          icon="sparkles"
+          isDisabled={!filledPicks}
+          onPress={applyPicks}
+        />
+      }
     >
       <Text size="sm" tone="muted">
         {t('smartFill.intro')}
@@ -76,7 +91,12 @@ export function SmartFillSheet({ isVisible, onClose, matchday, picks, onApply }:
         error={filledPicks ? null : budgetError}
       />
       {filledPicks && (
-        <SmartFillPreview matchday={matchday} probabilities={probabilities} originalPicks={picks} picks={filledPicks} />
+        <SmartFillPreview
+          matchday={matchday}
+          probabilities={probabilities}
+          originalPicks={picks}
+          picks={filledPicks}
+        />
       )}
     </BottomSheet>
   );

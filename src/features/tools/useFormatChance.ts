@@ -18,5 +18,6 @@ export function useFormatChance(): (probability: number, isEstimate?: boolean) =
     return t('chance.percentage', { value: formatNumber(percentage, percentage < 10 ? 1 : 0) });
   }
 
-  return (probability, isEstimate = false) => `${isEstimate ? '≈ ' : ''}${formatProbability(probability)}`;
+  return (probability, isEstimate = false) =>
+    `${isEstimate ? '≈ ' : ''}${formatProbability(probability)}`;
 }

@@ -26,7 +26,8 @@ export const tools = {
     intro: 'Keeps your picks and fills the rest to make 14 hits as likely as your budget allows.',
     budget: 'Budget in euros',
     belowCost: 'Your picks already cost {{cost}}. Enter at least that much.',
-    overLimit: 'Your picks are over {{limit, number}} bets without a reduction. Remove some signs first.',
+    overLimit:
+      'Your picks are over {{limit, number}} bets without a reduction. Remove some signs first.',
     nothingToFill: 'All 14 matches have a pick. Clear the ones that you want filled.',
     preview: 'Suggested picks: {{picks}}',
     apply: 'Fill coupon',

@@ -13,7 +13,8 @@ export const handoff: typeof english = {
   },
   loneBet: {
     title: 'El operador vende un mínimo de 2 apuestas por boleto',
-    message: 'Una apuesta sencilla necesita otra con el mismo Pleno al 15. Quince no la añade por ti.',
+    message:
+      'Una apuesta sencilla necesita otra con el mismo Pleno al 15. Quince no la añade por ti.',
   },
   overLimit: {
     title: '{{excess}} por encima de tu límite mensual',
@@ -57,7 +58,8 @@ export const handoff: typeof english = {
   share: {
     game: 'La Quiniela',
     officialNote: 'Marca estos signos como reducción oficial {{number}}.',
-    columnsNote: 'Solo se juegan las columnas del final, no todas las combinaciones de estos signos.',
+    columnsNote:
+      'Solo se juegan las columnas del final, no todas las combinaciones de estos signos.',
     pasteHint: 'Para tener este boleto, pega este mensaje en Importar apuestas de Quince.',
     failure: 'No se pudo abrir el menú de compartir',
   },

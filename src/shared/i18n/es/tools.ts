@@ -2,7 +2,8 @@ import type { tools as english } from '../en/tools';
 
 export const tools: typeof english = {
   amountError: 'Escribe un importe en euros, por ejemplo 12,50.',
-  equalThirds_one: '1 partido no tiene porcentajes: sus tres signos cuentan como igual de probables.',
+  equalThirds_one:
+    '1 partido no tiene porcentajes: sus tres signos cuentan como igual de probables.',
   equalThirds_other:
     '{{count}} partidos no tienen porcentajes: sus tres signos cuentan como igual de probables.',
   bets: {
@@ -79,7 +80,8 @@ export const tools: typeof english = {
     },
     refusals: {
       closed: 'La jornada {{number}} ya ha cerrado, así que este boleto no se puede importar.',
-      not_on_sale: 'La jornada {{number}} no está a la venta, así que este boleto no se puede importar.',
+      not_on_sale:
+        'La jornada {{number}} no está a la venta, así que este boleto no se puede importar.',
     },
     leave: {
       title: '¿Salir sin importar?',

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MIN_TICKET_BET_COUNT, type OperatorTicket } from '@/domain/operatorTickets';
+import { countBets } from '@/domain/picks';
+import { useFormatBetTotal } from '@/features/tools/useFormatBetTotal';
+import type { Matchday } from '@/shared/api/types';
+import { Banner } from '@/shared/components/feedback/Banner';
+import { Divider, HeroCard } from '@/shared/components/ui/Card';
+import { Overline } from '@/shared/components/ui/Overline';
+import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
+import { Text } from '@/shared/components/ui/Text';
+import { useFormatters } from '@/shared/i18n/formatters';
+import type { StoredCoupon } from '@/state/coupons';
+import { useSetting } from '@/state/settings';
+
+import { SpendingLimitWarning } from './SpendingLimitWarning';
+
+export interface TitledCoupon {
+  coupon: StoredCoupon;
+  title: string;
+}
+
+interface HandoffSummaryProps {
+  matchday: Matchday;
+  selection: readonly TitledCoupon[];
+  /** The tickets of those coupons of `selection` that are not bought yet. */
+  tickets: readonly OperatorTicket[];
+}
+
+export function HandoffSummary({
+  matchday,
+  selection,
+  tickets,
+}: HandoffSummaryProps): ReactElement {
+  const { t } = useTranslation(['handoff', 'common']);
+  const { formatMoney, formatWeekdayTime } = useFormatters();
+  const formatBetTotal = useFormatBetTotal();
+  const limitCents = useSetting('monthlyLimitCents');
+  const betCount = tickets.reduce((sum, ticket) => sum + ticket.betCount, 0);
+  const costCents = betCount * matchday.betPriceCents;
+
+  return (
+    <>
+      <HeroCard isHighlighted className="gap-3">
+        <View className="gap-1">
+          <Overline>{t('total')}</Overline>
+          <Text size="3xl" weight="heavy" isTabular maxFontSizeMultiplier={1.3}>
+            {formatMoney(costCents)}
+          </Text>
+          <Text size="sm" tone="muted">
+            {`${t('common:bets', { count: betCount })} · ${t('closes', { time: formatWeekdayTime(matchday.closesAt) })}`}
+          </Text>
+        </View>
+        <Divider />
+        {selection.map(({ coupon, title }) => (
+          <View key={coupon.id} className="flex-row flex-wrap justify-between gap-x-3">
+            <Text size="sm" weight="semibold" className="shrink">
+              {title}
+            </Text>
+            <Text size="sm" tone={coupon.boughtAt ? 'link' : 'muted'} isTabular>
+              {coupon.boughtAt
+                ? t('alreadyBought')
+                : formatBetTotal(countBets(coupon), matchday.betPriceCents)}
+            </Text>
+          </View>
+        ))}
+      </HeroCard>
+      {limitCents !== null && (
+        <SpendingLimitWarning costCents={costCents} limitCents={limitCents} />
+      )}
+      {tickets.some((ticket) => ticket.betCount < MIN_TICKET_BET_COUNT) && (
+        <Banner
+          tone="warning"
+          icon="warning-outline"
+          title={t('loneBet.title')}
+          message={t('loneBet.message')}
+        />
+      )}
+      <View>
+        <Banner
+          tone="link"
+          icon="receipt-outline"
+          title={t('purchase.title')}
+          message={t('purchase.message')}
+        />
+        <ResponsiblePlay />
+      </View>
+    </>
+  );
+}
