@@ -2,7 +2,7 @@ use std::sync::Arc;
 
 use arc_swap::{ArcSwap, Guard};
 use sqlx::PgTransaction;
-use tokio::sync::{mpsc, oneshot};
+use tokio::sync::{mpsc, oneshot, watch};
 
 use super::snapshot::{Entry, Snapshot};
 use crate::error::{ApiError, ApiResult};
@@ -18,6 +18,7 @@ pub enum RefreshRequest {
 pub struct MatchdayCache {
     snapshot: ArcSwap<Snapshot>,
     requests: mpsc::UnboundedSender<RefreshRequest>,
+    changes: watch::Sender<()>,
 }
 
 impl MatchdayCache {
@@ -25,7 +26,20 @@ impl MatchdayCache {
     pub fn new() -> (Self, mpsc::UnboundedReceiver<RefreshRequest>) {
         let (requests, receiver) = mpsc::unbounded_channel();
         let snapshot = ArcSwap::from_pointee(Snapshot::new(Vec::new()));
-        (Self { snapshot, requests }, receiver)
+        let changes = watch::Sender::new(());
+        (
+            Self {
+                snapshot,
+                requests,
+                changes,
+            },
+            receiver,
+        )
+    }
+
+    /// Signals each new snapshot.
+    pub fn subscribe(&self) -> watch::Receiver<()> {
+        self.changes.subscribe()
     }
 
     /// Commits a write and waits for this replica's cache, so that the writer reads what it wrote.
@@ -53,5 +67,6 @@ impl MatchdayCache {
 
     pub(super) fn store_snapshot(&self, snapshot: Snapshot) {
         self.snapshot.store(Arc::new(snapshot));
+        self.changes.send_replace(());
     }
 }

@@ -1,24 +1,20 @@
-use sqlx::PgConnection;
-use tokio_cron_scheduler::JobScheduler;
-use utoipa_axum::router::OpenApiRouter;
+//! Push notifications, through a transactional outbox. docs/notifications.md describes the path:
+//! a matchday write records an event, `expansion` turns it into one message per recipient, and
+//! `sender` hands the messages to the relay.
 
-use crate::error::ApiResult;
-use crate::matchdays::Matchday;
-use crate::state::AppState;
+mod changes;
+mod content;
+mod events;
+mod expansion;
+mod installation;
+mod numbers;
+mod outbox;
+mod relay;
+mod routes;
+mod sender;
+mod text;
+mod worker;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub async fn start_jobs(_state: &AppState, _scheduler: &JobScheduler) -> anyhow::Result<()> {
-    Ok(())
-}
-
-/// Runs in the transaction of every visible change of a matchday.
-pub async fn record_events(
-    _connection: &mut PgConnection,
-    _before: Option<&Matchday>,
-    _after: &Matchday,
-) -> ApiResult<()> {
-    Ok(())
-}
+pub use events::record_events;
+pub use routes::build_router;
+pub use worker::start_jobs;
