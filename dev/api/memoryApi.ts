@@ -47,7 +47,7 @@ export function createMemoryApi({
   const context = { getTime, getSyncEpoch, changeSyncEpoch, matchdays, sendSignInCode };
   const accounts = createAccountsApi(context);
   const coupons = createCouponsApi(context, accounts);
-  const installations = createInstallationsApi(context, accounts);
+  const installations = createInstallationsApi(accounts);
   const insights = createInsightsApi(context);
   const routes = [
     ...HEALTH_ROUTES,

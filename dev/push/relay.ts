@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import * as v from 'valibot';
 import { WebSocketServer, type WebSocket } from 'ws';
 
+import { startHttpService } from '../stack/http';
 import { DEVICE_PATH_PREFIX, pushRequestSchema, type DeviceFrame } from './protocol';
 
 export interface RelayOptions {
@@ -26,11 +25,7 @@ function sendJson(response: ServerResponse, status: number, body: object): void 
 }
 
 /** A stand-in for gorush that delivers to `createDevPushGateway` over a WebSocket. */
-export async function startRelay({
-  host = '127.0.0.1',
-  port = 0,
-  onPush,
-}: RelayOptions = {}): Promise<Relay> {
+export async function startRelay({ onPush, ...address }: RelayOptions = {}): Promise<Relay> {
   const socketsByToken = new Map<string, WebSocket>();
   // Like APNs, the relay keeps only the last message for a device that is offline.
   const undeliveredFrames = new Map<string, DeviceFrame>();
@@ -73,16 +68,14 @@ export async function startRelay({
     if (frame) deliverFrame(deviceToken, frame);
   }
 
-  const server = createServer((request, response) => void handleRequest(request, response));
-  await once(server.listen(port, host), 'listening');
+  const { url, server, close } = await startHttpService(handleRequest, address);
   const socketServer = new WebSocketServer({ server }).on('connection', connectDevice);
 
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    url,
     async close() {
       for (const socket of socketServer.clients) socket.terminate();
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      await close();
     },
   };
 }
