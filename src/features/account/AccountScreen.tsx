@@ -32,7 +32,8 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('common:tabs.account')} />
-      <ScreenContent onRefresh={retry}>
+      {/* The key scrolls back to the profile card when the session changes. */}
+      <ScreenContent key={account?.id} onRefresh={retry}>
         <ProfileCard />
         {account && <SyncSection />}
 
@@ -74,7 +75,7 @@ export function AccountScreen(): ReactElement {
           </Section>
         )}
 
-        <View className="px-4 pt-3">
+        <View className="gap-2 px-2 pt-3">
           <Text size="xs" tone="muted" className="text-center">
             {t('common:officialCompanion')}
           </Text>

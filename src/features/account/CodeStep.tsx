@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 
 import { useToast } from '@/shared/components/feedback/Toast';
 import { Button } from '@/shared/components/ui/Button';
@@ -14,6 +14,13 @@ import { ResendButton } from './ResendButton';
 import { CODE_LENGTH, extractCode } from './signInCode';
 import { describeSignInError } from './signInErrors';
 import type { CodeRequest } from './useCodeRequest';
+
+const CODE_STYLE: TextStyle = {
+  fontSize: 24,
+  fontWeight: '800',
+  letterSpacing: 8,
+  textAlign: 'center',
+};
 
 interface CodeStepProps {
   email: string;
@@ -83,7 +90,8 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
           inputMode="numeric"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
-          style={styles.code}
+          placeholder={'•'.repeat(CODE_LENGTH)}
+          style={CODE_STYLE}
         />
         <View className="gap-2">
           <Button
@@ -106,7 +114,3 @@ export function CodeStep({ email, codeRequest, onChangeEmail }: CodeStepProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontSize: 24, fontWeight: '800', letterSpacing: 8, textAlign: 'center' },
-});

@@ -13,19 +13,19 @@ interface FormCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** One step of signing in. */
+/** One step of signing in. The heading is compact so that the field stays above the keyboard. */
 export function FormCard({ icon, title, message, children }: FormCardProps): ReactElement {
   return (
     <HeroCard className="gap-4">
-      <View className="items-center gap-2 pt-2">
+      <View className="flex-row items-center gap-3">
         <IconCircle icon={icon} />
-        <Text role="heading" size="xl" weight="heavy" className="pt-1 text-center">
+        <Text role="heading" size="xl" weight="heavy" className="flex-1">
           {title}
         </Text>
-        <Text size="sm" tone="muted" className="max-w-full text-center">
-          {message}
-        </Text>
       </View>
+      <Text size="sm" tone="muted">
+        {message}
+      </Text>
       {children}
     </HeroCard>
   );

@@ -16,7 +16,6 @@ export function useGuestUpload(): GuestUpload {
   const showToast = useToast();
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: () => runtime.uploadGuestCoupons(),
-    onSuccess: () => showToast({ message: t('guestUpload.success') }),
     onError: () => showToast({ message: t('guestUpload.failure'), tone: 'error' }),
   });
   return { upload: () => mutate(), isUploading: isPending, isUploaded: isSuccess };

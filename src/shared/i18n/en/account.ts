@@ -58,7 +58,6 @@ export const account = {
     accept_one: 'Upload {{count}} coupon',
     accept_other: 'Upload {{count, number}} coupons',
     decline: 'Keep on this phone only',
-    success: 'Added to your account',
     failure: "Couldn't add them to your account. They're still on this phone.",
   },
   signIn: {

@@ -65,7 +65,6 @@ export const account: typeof english = {
     accept_one: 'Subir {{count}} boleto',
     accept_other: 'Subir {{count, number}} boletos',
     decline: 'Dejar solo en este móvil',
-    success: 'Añadido a tu cuenta',
     failure: 'No se han podido añadir a tu cuenta. Siguen en este móvil.',
   },
   signIn: {
