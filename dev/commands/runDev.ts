@@ -37,6 +37,7 @@ async function runUntilStopped(addCleanup: (cleanup: Cleanup) => void): Promise<
     DEV_DIRECTORY,
     ['start', '--web', '--port', String(port), options.localhost ? '--localhost' : '--lan'],
     {
+      EXPO_PUBLIC_KICK_OFF: String(isKickOff),
       EXPO_PUBLIC_API_PORT: String(backend?.apiPort ?? ''),
       EXPO_PUBLIC_RELAY_PORT: String(backend?.relayPort ?? ''),
     },

@@ -3,6 +3,7 @@ import type { Services } from '@/shared/services/types';
 import { createMemoryApi } from '../api/memoryApi';
 import {
   enterScores,
+  kickOffSampleOnSale,
   listSamplesInPlay,
   publishSamples,
   settleSamples,
@@ -25,7 +26,15 @@ export function createDemoServices(
     }
     await settleSamples(api.admin, Date.now());
   }
-  const samplesLoaded = publishSamples(api.admin, Date.now()).then(advanceScores);
+
+  async function loadSamples(): Promise<void> {
+    await publishSamples(api.admin, Date.now());
+    if (process.env.EXPO_PUBLIC_KICK_OFF === 'true')
+      await kickOffSampleOnSale(api.admin, Date.now());
+    await advanceScores();
+  }
+
+  const samplesLoaded = loadSamples();
   setInterval(advanceScores, SCORE_INTERVAL_MS);
 
   return {

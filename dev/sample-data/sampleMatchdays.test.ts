@@ -1,6 +1,6 @@
 import { createMemoryApi } from '../api/memoryApi';
 import { DAY_MS, MINUTE_MS } from './publication';
-import { enterScores, publishSamples } from './sampleMatchdays';
+import { enterScores, kickOffSampleOnSale, publishSamples } from './sampleMatchdays';
 
 const START_TIME = Date.parse('2027-01-13T18:05:00Z');
 
@@ -59,4 +59,13 @@ test('covers a void match, a category with no winners and one that pays nothing'
   expect(matchdays.flatMap(({ matches }) => matches).map(({ state }) => state)).toContain('void');
   expect(prizes.some(({ winners }) => winners === 0)).toBe(true);
   expect(prizes.some((prize) => prize.winners > 0 && prize.prizePerWinnerCents === 0)).toBe(true);
+});
+
+test('kicks off the matchday on sale and puts the next one on sale', async () => {
+  const { admin, clock } = await loadSamples();
+
+  await kickOffSampleOnSale(admin, clock.time);
+
+  const statuses = [23, 24, 25].map((number) => admin.getMatchday(`2026-27-${number}`).status);
+  expect(statuses).toEqual(['scrutinised', 'closed', 'open']);
 });

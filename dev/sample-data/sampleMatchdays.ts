@@ -16,7 +16,7 @@ const WEEK_MS = 7 * DAY_MS;
 const JACKPOTS_CENTS = [240_000_000, 130_000_000, 0, 75_000_000, 410_000_000, 0];
 
 /** The matchday in play has consecutive rounds of one match length; it starts in round 2. */
-const ROUND_BY_MATCH = [0, 0, 1, 1, 1, 2, 2, 2, 3, 2, 3, 4, 4, 5, 6];
+const ROUND_BY_MATCH = [0, 1, 1, 1, 2, 2, 2, 3, 3, 2, 3, 4, 4, 4, 5];
 const STARTING_ROUND = 2;
 
 type MatchdayKey = Pick<Matchday, 'season' | 'number'>;
@@ -109,4 +109,10 @@ export async function publishSamples(admin: MatchdayAdmin, time: number): Promis
     const key = await getNextKey(admin, time);
     await admin.publishMatchday(buildSamplePublication(key, nextClosingTime));
   }
+}
+
+/** Ends the matchday in play early, so that the one on sale kicks off at `time`. */
+export async function kickOffSampleOnSale(admin: MatchdayAdmin, time: number): Promise<void> {
+  await settleSamples(admin, Infinity);
+  await publishSamples(admin, time);
 }

@@ -2,6 +2,7 @@ import type { Matchday } from '../api/types';
 import { startRelay } from '../push/relay';
 import { buildLeagueCsv } from '../sample-data/league';
 import {
+  kickOffSampleOnSale,
   listSamples,
   listSamplesInPlay,
   publishSamples,
@@ -45,8 +46,8 @@ async function replaceAdminKey(databaseUrl: string): Promise<string> {
 }
 
 async function loadSampleData(admin: AdminClient, isKickOff: boolean): Promise<void> {
-  if (isKickOff) await settleSamples(admin, Infinity);
   await publishSamples(admin, Date.now());
+  if (isKickOff) await kickOffSampleOnSale(admin, Date.now());
   await admin.importFile('football-data', buildLeagueCsv(await listSamples(admin)));
 }
 

@@ -48,6 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       MAIL_FROM: 'Quince <no-reply@example.com>',
       SIGN_IN_HMAC_KEY: 'development-only-key-for-sign-in-codes',
       CORS_ORIGINS: '*',
+      SIGN_IN_CODES_PER_IP_PER_HOUR: '100000',
       ...options.environment,
     },
   });
