@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Draft } from '@/features/editor/draft';
+
 export type TabParams = {
   Home: { matchdayId: string } | undefined;
-  Coupons: { matchdayId: string } | undefined;
+  Coupons: { matchdayId: string | null } | undefined;
   History: undefined;
   Account: undefined;
 };
@@ -16,7 +18,7 @@ export type RootStackParams = {
   MatchdayDetail: { matchdayId: string };
   NotificationSettings: undefined;
   SignIn: undefined;
-  Editor: { draftId: string };
+  Editor: { draft: Draft };
   CouponDetail: { matchdayId: string; couponId: string };
   Handoff: { matchdayId: string; couponIds: string[] };
   ImportBets: { matchdayId: string };

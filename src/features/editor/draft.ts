@@ -31,8 +31,6 @@ export const draftSchema = v.object({
   importedColumns: v.nullable(v.array(v.string())),
   /** The times of the saved coupon that the draft edits; null for a new coupon. */
   original: v.nullable(v.object({ createdAt: v.string(), updatedAt: v.string() })),
-  /** False until the draft holds something that leaving the editor would lose. */
-  isDirty: v.boolean(),
 });
 
 export type Draft = v.InferOutput<typeof draftSchema>;
@@ -49,7 +47,6 @@ export function createEmptyDraft(identity: DraftIdentity): Draft {
     reduction: null,
     importedColumns: null,
     original: null,
-    isDirty: false,
   };
 }
 
@@ -84,7 +81,12 @@ export function listEmptyPositions({ picks, pleno }: Pick<Draft, 'picks' | 'plen
   return pleno.home === null || pleno.away === null ? [...positions, PLENO_POSITION] : positions;
 }
 
-/** Null while a position is empty. */
+export function isBlankDraft(draft: Draft): boolean {
+  const { picks, pleno, name } = draft;
+  return picks.join('') === '' && pleno.home === null && pleno.away === null && name === '';
+}
+
+/** Null while a row is empty, and for a multiple that is played in full. */
 export function getDraftColumns(draft: DraftBets): string[] | null {
   if (draft.picks.includes('')) return null;
   return draft.importedColumns ?? (draft.reduction && applyReduction(draft.picks, draft.reduction));
@@ -99,7 +101,8 @@ export function toCouponContent(draft: Draft, savedAt: string): CouponContent | 
   return {
     ...bets,
     matchdayId: draft.matchdayId,
-    name: draft.name.replace(/\s+/g, ' ').trim() || null,
+    // The server refuses control characters, which pasted text can hold.
+    name: draft.name.replace(/[\s\p{Cc}]+/gu, ' ').trim() || null,
     mode: deriveMode(bets),
     boughtAt: null,
     createdAt: draft.original?.createdAt ?? savedAt,

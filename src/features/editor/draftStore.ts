@@ -10,7 +10,6 @@ import { type Draft, draftSchema } from './draft';
 export interface DraftStore {
   /** Oldest first. */
   state: StoreApi<{ drafts: Draft[] }>;
-  findDraft(id: string): Draft | undefined;
   putDraft(draft: Draft): void;
   removeDraft(id: string): void;
 }
@@ -19,13 +18,7 @@ export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftSto
   const state = await loadPersistedStore<{ drafts: Draft[] }>({
     storage,
     key: 'quince:v1:drafts',
-    schema: v.object({
-      // An untouched draft is left over from an editor that was open when the app ended.
-      drafts: v.pipe(
-        v.array(draftSchema),
-        v.filterItems((draft) => draft.isDirty),
-      ),
-    }),
+    schema: v.object({ drafts: v.array(draftSchema) }),
     initialState: { drafts: [] },
   });
   const listOtherDrafts = (id: string): Draft[] =>
@@ -33,7 +26,6 @@ export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftSto
 
   return {
     state,
-    findDraft: (id) => state.getState().drafts.find((draft) => draft.id === id),
     putDraft: (draft) => state.setState({ drafts: [...listOtherDrafts(draft.id), draft] }),
     removeDraft: (id) => state.setState({ drafts: listOtherDrafts(id) }),
   };
@@ -41,3 +33,8 @@ export async function loadDraftStore(storage: KeyValueStorage): Promise<DraftSto
 
 export const [DraftStoreContext, useDraftStore] =
   createRequiredContext<DraftStore>('DraftStoreContext');
+
+/** Newest first. A guest's drafts stay visible after sign-in; an account's are its own. */
+export function listVisibleDrafts(drafts: readonly Draft[], accountId: string | null): Draft[] {
+  return drafts.filter((draft) => [null, accountId].includes(draft.accountId)).reverse();
+}

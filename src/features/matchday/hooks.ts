@@ -87,6 +87,14 @@ export function useMatchdayStatus(matchday: Matchday): MatchdayStatus {
   return useClockValue((now) => getMatchdayStatus(matchday, now));
 }
 
+/** False also while the matchday has not loaded. */
+export function useIsMatchdayOpen(id: string): boolean {
+  const matchday = useMatchday(id);
+  return useClockValue(
+    (now) => matchday !== undefined && getMatchdayStatus(matchday, now) === 'open',
+  );
+}
+
 /** Refetches everything on screen, and marks the rest for a refetch when it is next shown. */
 export function useRefreshAll(): () => Promise<void> {
   const queryClient = useQueryClient();

@@ -15,6 +15,8 @@ export const getMatchdayKey = (id: string): QueryKey => ['matchday', id];
 export interface MatchdayCache {
   /** Returns the newer of `matchday` and the cached one. */
   receive(matchday: Matchday): Matchday;
+  /** Caches a copy that was received earlier, unless the matchday is already cached. */
+  seed(matchday: Matchday, receivedAt: number): void;
   loadCurrentIds(): Promise<string[]>;
   loadMatchday(id: string): Promise<Matchday>;
   /** Stores those of `ids` that the phone lacks, one request at a time. */
@@ -22,7 +24,7 @@ export interface MatchdayCache {
 }
 
 /** An equal revision is accepted because the status changes with time alone. */
-function isOlder(received: Matchday, cached: Matchday): boolean {
+export function isOlder(received: Matchday, cached: Matchday): boolean {
   return received.syncEpoch === cached.syncEpoch && received.revision < cached.revision;
 }
 
@@ -36,13 +38,14 @@ export async function loadMatchdayCache(
   const getCached = (id: string): Matchday | undefined =>
     queryClient.getQueryData(getMatchdayKey(id));
 
+  function seed(matchday: Matchday, receivedAt: number): void {
+    if (getCached(matchday.id)) return;
+    queryClient.setQueryData(getMatchdayKey(matchday.id), matchday, { updatedAt: receivedAt });
+  }
+
   async function restore(id: string): Promise<void> {
-    if (getCached(id)) return;
-    const archived = await archive.read(id);
-    if (!archived || getCached(id)) return;
-    queryClient.setQueryData(getMatchdayKey(id), archived.matchday, {
-      updatedAt: archived.receivedAt,
-    });
+    const archived = getCached(id) ? null : await archive.read(id);
+    if (archived) seed(archived.matchday, archived.receivedAt);
   }
 
   function receive(matchday: Matchday): Matchday {
@@ -57,6 +60,7 @@ export async function loadMatchdayCache(
 
   return {
     receive,
+    seed,
     async loadCurrentIds() {
       return (await fetchCurrentMatchdays(api)).map((matchday) => receive(matchday).id);
     },

@@ -17,14 +17,22 @@ interface BannerProps {
   title: string;
   message?: string;
   action?: { label: string; onPress(): void };
+  className?: string;
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  className = '',
+}: BannerProps): ReactElement {
   return (
     <View
       role="alert"
       aria-live="polite"
-      className={`min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 rounded-control border px-3 ${TONE_CLASSES[tone]}`}
+      className={`min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 rounded-control border px-3 ${TONE_CLASSES[tone]} ${className}`}
     >
       <View className="shrink grow basis-44 flex-row items-center gap-2.5 py-2.5">
         <Icon name={icon} size={18} tone={tone} />

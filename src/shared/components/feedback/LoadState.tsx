@@ -30,19 +30,29 @@ export function useUpdateTime(dataUpdatedAt: number): string {
 }
 
 /** Shown above cached data while offline or after a failed refresh; otherwise nothing. */
-export function StaleDataBanner({ query, failureTitle }: LoadStateProps): ReactElement | null {
+export function StaleDataBanner({
+  query,
+  failureTitle,
+  className,
+}: LoadStateProps & { className?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const time = useUpdateTime(query.dataUpdatedAt);
 
   if (isOffline) {
     return (
-      <Banner tone="warning" icon="cloud-offline-outline" title={t('offline.banner', { time })} />
+      <Banner
+        className={className}
+        tone="warning"
+        icon="cloud-offline-outline"
+        title={t('offline.banner', { time })}
+      />
     );
   }
   if (!query.isError) return null;
   return (
     <Banner
+      className={className}
       tone="error"
       icon="alert-circle-outline"
       title={failureTitle ?? t('loadFailure.title')}

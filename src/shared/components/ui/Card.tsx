@@ -1,5 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors } from '../../styles/theme';
@@ -23,7 +29,7 @@ export function RowCard({ children }: PropsWithChildren): ReactElement {
   return (
     <Card>
       {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Divider />}
           {child}
         </Fragment>

@@ -1,1 +1,57 @@
-export const editor = {};
+export const editor = {
+  editTitle: 'Edit coupon',
+  subtitleOpen: 'Matchday {{number}} · closes {{time}}',
+  mode: { label: 'Bet type', single: 'Single', multiple: 'Multiple' },
+  randomFill: 'Random fill',
+  reduce: 'Reduce',
+  clear: 'Clear coupon',
+  cleared: 'Coupon cleared',
+  alreadyFilled: 'Every row is already filled',
+  pickSign: 'Pick a sign for match {{position}}',
+  pickGoals: 'Pick the goals of both teams',
+  teamGoals: 'Goals for {{team}}',
+  plenoHint: 'M is three goals or more.',
+  plenoOption: 'Pleno, {{team}}, {{goals}}',
+  goals: { '0': '0 goals', '1': '1 goal', '2': '2 goals', M: '3 or more goals' },
+  name: 'Name (optional)',
+  namePlaceholder: 'Office pool',
+  filled: '{{count}} of 15 filled',
+  save: 'Save',
+  saveFailed:
+    "Couldn't save the coupon. Your picks are still here: free up some space and try again.",
+  incomplete_one: 'Fill in row {{rows}} to save',
+  incomplete_other: 'Fill in rows {{rows}} to save',
+  incompleteMany: '{{count}} rows are still empty',
+  limit: {
+    title: 'A coupon holds up to {{limit, number}} bets',
+    message: 'That would make {{count, number}}. A reduction needs fewer.',
+  },
+  reduced: 'reduced',
+  reductionUnused: "The reduction doesn't fit these picks: full price",
+  chance: 'Chance of a prize',
+  imported: {
+    title: 'Imported bets',
+    message: 'Their signs are fixed. You can change the Pleno and the name.',
+  },
+  closed: {
+    title: 'This matchday has closed',
+    message: "Your draft is kept, but it can't be saved for this matchday.",
+    move: 'Use on matchday {{number}}',
+  },
+  noneOpen: 'No matchday is on sale right now',
+  toSingle: {
+    title: 'Switch to single?',
+    message_one: 'One row has more than one sign. It will be emptied for you to pick again.',
+    message_other:
+      '{{count}} rows have more than one sign. They will be emptied for you to pick again.',
+    confirm: 'Switch to single',
+  },
+  leave: {
+    title: 'Keep this draft?',
+    message: "It isn't saved as a coupon yet. A draft waits for you in My coupons.",
+    keep: 'Keep draft',
+    discard: 'Discard',
+    stay: 'Keep editing',
+  },
+  draft: { status: 'Draft', discard: 'Discard draft', discarded: 'Draft discarded' },
+};

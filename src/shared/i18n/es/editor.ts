@@ -1,3 +1,58 @@
 import type { editor as english } from '../en/editor';
 
-export const editor: typeof english = {};
+export const editor: typeof english = {
+  editTitle: 'Editar boleto',
+  subtitleOpen: 'Jornada {{number}} · cierra el {{time}}',
+  mode: { label: 'Tipo de apuesta', single: 'Sencilla', multiple: 'Múltiple' },
+  randomFill: 'Al azar',
+  reduce: 'Reducir',
+  clear: 'Vaciar boleto',
+  cleared: 'Boleto vaciado',
+  alreadyFilled: 'Ya están rellenas todas las filas',
+  pickSign: 'Elige un signo para el partido {{position}}',
+  pickGoals: 'Elige los goles de los dos equipos',
+  teamGoals: 'Goles de {{team}}',
+  plenoHint: 'M son tres goles o más.',
+  plenoOption: 'Pleno, {{team}}, {{goals}}',
+  goals: { '0': '0 goles', '1': '1 gol', '2': '2 goles', M: '3 goles o más' },
+  name: 'Nombre (opcional)',
+  namePlaceholder: 'Peña de la oficina',
+  filled: '{{count}} de 15 rellenos',
+  save: 'Guardar',
+  saveFailed:
+    'No se pudo guardar el boleto. Tus signos siguen aquí: libera espacio y vuelve a intentarlo.',
+  incomplete_one: 'Rellena la fila {{rows}} para guardar',
+  incomplete_other: 'Rellena las filas {{rows}} para guardar',
+  incompleteMany: 'Quedan {{count}} filas vacías',
+  limit: {
+    title: 'Un boleto admite hasta {{limit, number}} apuestas',
+    message: 'Serían {{count, number}}. Con una reducción hacen falta menos.',
+  },
+  reduced: 'reducida',
+  reductionUnused: 'La reducción no encaja con estos signos: precio completo',
+  chance: 'Probabilidad de premio',
+  imported: {
+    title: 'Apuestas importadas',
+    message: 'Sus signos son fijos. Puedes cambiar el Pleno y el nombre.',
+  },
+  closed: {
+    title: 'Esta jornada ya ha cerrado',
+    message: 'Conservamos tu borrador, pero ya no se puede guardar para esta jornada.',
+    move: 'Usar en la jornada {{number}}',
+  },
+  noneOpen: 'Ahora mismo no hay ninguna jornada a la venta',
+  toSingle: {
+    title: '¿Cambiar a sencilla?',
+    message_one: 'Una fila tiene más de un signo. Se vaciará para que vuelvas a elegir.',
+    message_other: '{{count}} filas tienen más de un signo. Se vaciarán para que vuelvas a elegir.',
+    confirm: 'Cambiar a sencilla',
+  },
+  leave: {
+    title: '¿Conservar el borrador?',
+    message: 'Aún no está guardado como boleto. Los borradores te esperan en Mis boletos.',
+    keep: 'Conservar borrador',
+    discard: 'Descartar',
+    stay: 'Seguir editando',
+  },
+  draft: { status: 'Borrador', discard: 'Descartar borrador', discarded: 'Borrador descartado' },
+};

@@ -1,3 +1,48 @@
 import type { matchday as english } from '../en/matchday';
 
-export const matchday: typeof english = {};
+export const matchday: typeof english = {
+  notifications: 'Notificaciones',
+  previous: 'Jornada anterior',
+  next: 'Jornada siguiente',
+  jackpot: 'Bote',
+  noJackpot: 'Sin bote',
+  status: {
+    upcoming: 'Próximamente',
+    open: 'Abierta',
+    closed: 'Cerrada',
+    live: 'En directo',
+    finished: 'Finalizada',
+    scrutinised: 'Escrutada',
+  },
+  closes: 'Cierra el {{time}} · en {{remaining}}',
+  closed: 'Cerró el {{date}}, {{time}}',
+  remaining: {
+    days: '{{days}} d {{hours}} h',
+    hours: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}} min',
+  },
+  onSale: 'La jornada {{number}} está a la venta',
+  myCoupons: 'Mis boletos de esta jornada',
+  seePrizes: 'Resultados y premios',
+  matches: 'Partidos',
+  results: 'Resultados',
+  resultsLabel: 'Resultados: {{signs}}',
+  undecided: 'pendiente',
+  match: 'Partido {{position}}, {{home}} contra {{away}}',
+  matchInfoHint: 'Abre la información del partido',
+  state: {
+    scheduled: 'Sin empezar',
+    live: 'En juego',
+    halftime: 'Descanso',
+    finished: 'Final',
+    postponed: 'Aplazado',
+    void: 'Anulado',
+  },
+  awaitingDraw: 'Falta sorteo',
+  drawn: 'Por sorteo',
+  empty: {
+    title: 'Aún no hay ninguna jornada publicada',
+    message: 'Los próximos 15 partidos aparecerán aquí en cuanto se anuncien.',
+    refresh: 'Volver a comprobar',
+  },
+};

@@ -1,0 +1,40 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { type ApiClient, readResponse } from '@/shared/api/client';
+import { useApi } from '@/shared/api/context';
+import type { Matchday } from '@/shared/api/types';
+
+const PAGE_SIZE = 20;
+
+interface HistoryPage {
+  matchdays: Matchday[];
+  nextCursor: string | null;
+  seasons: string[];
+}
+
+function fetchHistoryPage(
+  api: ApiClient,
+  season: string | null,
+  cursor: string | null,
+): Promise<HistoryPage> {
+  const query = { season: season ?? undefined, cursor: cursor ?? undefined, limit: PAGE_SIZE };
+  return readResponse(api.GET('/v1/matchdays', { params: { query } }));
+}
+
+/** The matchdays of `season`, or of all seasons for null, newest first. */
+export function useHistory(
+  season: string | null,
+): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: ['history', season],
+    queryFn: ({ pageParam }) => fetchHistoryPage(api, season, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { isPersisted: season === null },
+  });
+}

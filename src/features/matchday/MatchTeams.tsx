@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Match } from '@/shared/api/types';
+import { TeamBadge } from '@/shared/components/ui/TeamBadge';
+import { CELL_FONT_SCALE, Text } from '@/shared/components/ui/Text';
+
+import { GoalCount } from './GoalCount';
+import { isMatchInPlay } from './matchdayStatus';
+
+export function MatchPosition({ position }: { position: number }): ReactElement {
+  return (
+    <Text
+      size="xs"
+      weight="semibold"
+      tone="muted"
+      isTabular
+      maxFontSizeMultiplier={CELL_FONT_SCALE}
+      className="w-5"
+    >
+      {position}
+    </Text>
+  );
+}
+
+interface MatchTeamsProps {
+  match: Match;
+  hasBadges?: boolean;
+  hasGoals?: boolean;
+}
+
+/** The position, then the home team above the away team. */
+export function MatchTeams({ match, hasBadges, hasGoals }: MatchTeamsProps): ReactElement {
+  const sides = [
+    { team: match.homeTeam, goalCount: match.homeGoals },
+    { team: match.awayTeam, goalCount: match.awayGoals },
+  ];
+  return (
+    <View className="flex-1 flex-row items-center gap-1.5">
+      <MatchPosition position={match.position} />
+      <View className={`flex-1 ${hasBadges ? 'gap-1' : ''}`}>
+        {sides.map(({ team, goalCount }, index) => (
+          <View key={index} className="flex-row items-center gap-2">
+            {hasBadges && <TeamBadge team={team} />}
+            <Text
+              size="sm"
+              weight={index === 0 || hasBadges ? 'semibold' : 'regular'}
+              className="flex-1"
+            >
+              {team}
+            </Text>
+            {hasGoals && goalCount !== null && (
+              <GoalCount count={goalCount} isInPlay={isMatchInPlay(match)} />
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
