@@ -1,20 +1,26 @@
+mod accounts;
 mod client;
 mod cluster;
+mod coupons;
 mod database;
 mod matchdays;
 mod process;
 mod server;
 mod socket;
+mod smtp;
 
 use std::time::Duration;
 
+pub use accounts::*;
 pub use client::{ApiClient, TestResponse, send_request};
 pub use cluster::{TestCluster, find_postgres_program};
+pub use coupons::*;
 pub use database::TestDatabase;
 pub use matchdays::*;
 pub use process::{ServerProcess, create_command};
 pub use server::TestServer;
 pub use socket::TestSocket;
+pub use smtp::{ReceivedMail, SmtpInbox};
 
 /// Generous, because it is reached only by a test that fails.
 pub const TEST_TIMEOUT: Duration = Duration::from_secs(60);
