@@ -38,6 +38,25 @@ pub async fn find_account_id(
 
 /// Call it in a transaction. Foreign keys remove the sessions and coupons.
 pub async fn remove_account(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+    // Locks are taken in every writer's order: account, sessions, installations.
+    sqlx::query!(
+        "SELECT id FROM accounts WHERE id = $1 FOR UPDATE",
+        account_id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    let session_ids = sqlx::query_scalar!(
+        "SELECT id FROM sessions WHERE account_id = $1 FOR UPDATE",
+        account_id
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "DELETE FROM installations WHERE session_id = ANY($1)",
+        &session_ids
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!("DELETE FROM accounts WHERE id = $1", account_id)
         .execute(connection)
         .await?;

@@ -6,8 +6,8 @@ mod database;
 mod matchdays;
 mod process;
 mod server;
-mod socket;
 mod smtp;
+mod socket;
 
 use std::time::Duration;
 
@@ -19,8 +19,8 @@ pub use database::TestDatabase;
 pub use matchdays::*;
 pub use process::{ServerProcess, create_command};
 pub use server::TestServer;
-pub use socket::TestSocket;
 pub use smtp::{ReceivedMail, SmtpInbox};
+pub use socket::TestSocket;
 
 /// Generous, because it is reached only by a test that fails.
 pub const TEST_TIMEOUT: Duration = Duration::from_secs(60);
