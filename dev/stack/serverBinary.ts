@@ -8,10 +8,10 @@ export type BuildProfile = 'debug' | 'release';
 
 /** `QUINCE_SERVER_BINARY` names a prebuilt server, which replaces the build. */
 export function getServerBinaryPath(profile: BuildProfile = 'debug'): string {
-  const { QUINCE_SERVER_BINARY, CARGO_TARGET_DIR = 'target' } = process.env;
+  const targetDirectory = process.env.CARGO_TARGET_DIR ?? 'target';
   return (
-    QUINCE_SERVER_BINARY ??
-    path.resolve(SERVER_DIRECTORY, CARGO_TARGET_DIR, profile, 'quince-server')
+    process.env.QUINCE_SERVER_BINARY ??
+    path.resolve(SERVER_DIRECTORY, targetDirectory, profile, 'quince-server')
   );
 }
 

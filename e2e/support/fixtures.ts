@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: ['error', { allowObjectPatternsAsParameters: true }] -- Playwright reads a fixture's dependencies from this pattern */
 import { test as baseTest } from '@playwright/test';
 
 import { getDefaultLanguage } from '@/shared/i18n/languages';
