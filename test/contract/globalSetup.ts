@@ -1,0 +1,5 @@
+import { buildServer } from '../../dev/stack/serverBinary';
+
+export default function setUpContractSuite(): void {
+  buildServer();
+}
