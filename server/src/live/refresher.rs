@@ -16,6 +16,8 @@ use crate::{database, sync_epoch};
 
 /// Bounds the staleness when the listener's connection dies without an error.
 const POLL_INTERVAL: Duration = Duration::from_secs(30);
+/// A connection that dies silently would otherwise stop the refreshes for good.
+const LOAD_TIMEOUT: Duration = Duration::from_secs(30);
 const RETRY_INTERVAL: Duration = Duration::from_secs(1);
 /// An import of whole seasons would otherwise flood every socket; the newest matchdays are sent.
 const MAX_BROADCASTS_PER_REFRESH: usize = 16;
@@ -71,7 +73,11 @@ async fn serve_requests(
         } else {
             snapshot.entries()
         };
-        match load_entries(pool, reusable).await {
+        let load = tokio::time::timeout(LOAD_TIMEOUT, load_entries(pool, reusable));
+        match load
+            .await
+            .unwrap_or_else(|elapsed| Err(sqlx::Error::Io(elapsed.into())))
+        {
             Ok(entries) => {
                 publish_entries(state, entries);
                 needs_full_load = false;

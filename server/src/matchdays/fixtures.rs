@@ -1,5 +1,6 @@
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
+use unicode_normalization::UnicodeNormalization;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -95,8 +96,8 @@ fn apply_fixture(
     let mut game = Match {
         id: format!("{id}-{}", fixture.position),
         position: fixture.position,
-        home_team: normalize_team(&fixture.home_team).to_owned(),
-        away_team: normalize_team(&fixture.away_team).to_owned(),
+        home_team: normalize_team(&fixture.home_team),
+        away_team: normalize_team(&fixture.away_team),
         kickoff: fixture.kickoff.map(|time| time.0),
         external_event_id: fixture.external_event_id.clone(),
         ..stored.cloned().unwrap_or_default()
@@ -114,15 +115,18 @@ fn apply_fixture(
 }
 
 /// Drops the operator's suffix for men's teams. `(f)` stays: it names another team.
-pub fn normalize_team(name: &str) -> &str {
+/// Accents are composed, so that another encoding of a name is not a replaced fixture.
+pub fn normalize_team(name: &str) -> String {
     let name = name.trim();
     name.strip_suffix("(m)")
         .or_else(|| name.strip_suffix("(M)"))
         .map_or(name, str::trim_end)
+        .nfc()
+        .collect()
 }
 
 pub fn validate_team(field: &str, name: &str) -> ApiResult<()> {
-    validate_line(field, normalize_team(name), MAX_TEAM_LENGTH)
+    validate_line(field, &normalize_team(name), MAX_TEAM_LENGTH)
 }
 
 fn validate_input(id: &MatchdayId, input: &MatchdayInput) -> ApiResult<()> {

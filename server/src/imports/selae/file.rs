@@ -174,8 +174,8 @@ fn convert_match(raw: &RawMatch, position: i16, path: &str) -> ApiResult<DrawMat
         ));
     }
     Ok(DrawMatch {
-        home_team: normalize_team(&raw.local).to_owned(),
-        away_team: normalize_team(&raw.visitante).to_owned(),
+        home_team: normalize_team(&raw.local),
+        away_team: normalize_team(&raw.visitante),
         kickoff,
         result: has_sign.then_some(result),
     })

@@ -93,7 +93,7 @@ pub fn parse_kickoff(text: &str) -> Parsed<Option<DateTime<Utc>>> {
 
 fn parse_local_time(text: &str) -> Parsed<NaiveDateTime> {
     // Some responses escape their slashes twice: `2026\/10\/17 14:00:00`.
-    let text = text.replace('\\', "").replace('/', "-");
+    let text = text.replace('\\', "").replace('/', "-").replace('T', " ");
     NaiveDateTime::parse_from_str(&text, "%Y-%m-%d %H:%M:%S")
         .ok()
         .filter(|time| VALID_YEARS.contains(&time.year()))

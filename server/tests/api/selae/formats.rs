@@ -69,18 +69,27 @@ async fn empty_answer_imports_nothing() {
 }
 
 #[tokio::test]
-async fn file_saved_on_windows_gives_the_same_matchday() {
+async fn file_saved_by_another_program_gives_the_same_matchday() {
     let server = TestServer::start().await;
     import_file(&server, &read_final_file(), "").await;
+    let files = [
+        format!("\u{feff}{}", FINAL_FILE.replace('\n', "\r\n")),
+        FINAL_FILE.replace('é', "e\u{301}"),
+        FINAL_FILE.replace("04 22:55", "04T22:55"),
+        FINAL_FILE
+            .replace(r#""2210,3""#, "2210.3")
+            .replace(r#""41""#, "41"),
+    ];
 
-    let file = format!("\u{feff}{}", FINAL_FILE.replace('\n', "\r\n"));
-    let report = server
-        .upload_file(IMPORT_PATH, file)
-        .await
-        .expect_status(200);
+    for file in files {
+        let report = server
+            .upload_file(IMPORT_PATH, file)
+            .await
+            .expect_status(200);
 
-    assert_eq!(report["matchdays"][0]["outcome"], "unchanged");
-    assert_eq!(report["matchdays"][0]["differences"], json!([]));
+        assert_eq!(report["matchdays"][0]["outcome"], "unchanged");
+        assert_eq!(report["matchdays"][0]["differences"], json!([]));
+    }
 }
 
 #[tokio::test]
