@@ -112,6 +112,16 @@ test('a bought mark that was removed again does not conflict with an edit', asyn
   await expectNamesEverywhere(['Edited']);
 });
 
+test('a late edit is rejected, not retried, after a bought mark was removed again', async () => {
+  await first.actions.setBought({ id }, true);
+  await first.actions.setBought({ id }, false);
+  backend.clock.now = CLOSING_TIME + MINUTE_MS;
+  await second.edit(id, 'Late');
+  await syncFirstThenSecond();
+
+  expect((await second.getCoupon(id)).syncState).toBe('rejected');
+});
+
 test.each([
   ['an edit', () => first.edit(id, 'First')],
   ['a deletion', () => first.actions.deleteCoupon({ id })],

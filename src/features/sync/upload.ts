@@ -34,27 +34,31 @@ export async function uploadChanges(context: SyncContext, syncEpoch: string): Pr
     );
     if (keys.length === 0) return;
     for (const key of keys.sort((first, second) => first.sequence - second.sequence)) {
-      await uploadChange(context, key, syncEpoch);
+      const { change, baseRevision } = await context.runExclusive(() => readChange(context, key));
+      if (change) await uploadChange(context, change, { baseRevision, syncEpoch });
       lastSequence = key.sequence;
     }
   }
 }
 
-async function uploadChange(context: SyncContext, key: EntryKey, syncEpoch: string): Promise<void> {
-  const { change, baseRevision } = await context.runExclusive(() => readChange(context, key));
-  if (!change) return;
+async function uploadChange(
+  context: SyncContext,
+  change: Entry,
+  precondition: Precondition,
+): Promise<void> {
   try {
-    await sendChange(context, change, { baseRevision, syncEpoch });
+    await sendChange(context, change, precondition);
   } catch (error) {
     if (!isRefusal(error)) throw error;
     if (!CONFLICT_CODES.includes(error.code)) return storeRejection(context, change, error.code);
 
-    const current = await context.api.getCoupon(key.id);
-    if (current && isSameContent(current.content, change.value.base)) {
+    const current = await context.api.getCoupon(change.key.id);
+    const hasOtherRevision = current !== null && current.revision !== precondition.baseRevision;
+    if (hasOtherRevision && isSameContent(current.content, change.value.base)) {
       // Only the revision differs: the other phone has undone its change.
-      return sendChange(context, change, { baseRevision: current.revision, syncEpoch });
+      return uploadChange(context, change, { ...precondition, baseRevision: current.revision });
     }
-    await storeConflict(context, key.id, current);
+    await storeConflict(context, change.key.id, current);
   }
 }
 
