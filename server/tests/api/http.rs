@@ -2,21 +2,13 @@ mod bad_input;
 mod monitoring;
 
 use reqwest::Method;
-use sqlx::PgTransaction;
 use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::net::TcpStream;
 
 use crate::harness::*;
 
-/// Makes every matchday write wait until the transaction ends.
-async fn lock_matchdays(database: &TestDatabase) -> PgTransaction<'static> {
-    let mut transaction = database.pool.begin().await.unwrap();
-    sqlx::raw_sql("SELECT FROM matchdays FOR UPDATE")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
-    transaction
-}
+/// Makes every matchday write wait.
+const LOCK_MATCHDAYS: &str = "SELECT FROM matchdays FOR UPDATE";
 
 #[tokio::test]
 async fn cors_allows_only_the_configured_origin_and_exposes_the_date() {
@@ -68,7 +60,7 @@ async fn request_past_the_timeout_gets_503() {
     publisher.publish_closed_matchday().await;
     let server =
         TestServer::start_on(&publisher.database, &[("REQUEST_TIMEOUT_SECONDS", "1")]).await;
-    let _lock = lock_matchdays(&server.database).await;
+    let _lock = server.database.hold_locks(LOCK_MATCHDAYS).await;
 
     let response = server
         .put_result(MATCHDAY_ID, 1, &build_score("live", 1, 0))
@@ -97,11 +89,11 @@ async fn sigterm_lets_a_request_in_progress_finish() {
     let mut server = ServerProcess::start_on(&database, &[]).await;
     let client = ApiClient::clone(&server);
     client.publish_closed_matchday().await;
-    let lock = lock_matchdays(&database).await;
+    let lock = database.hold_locks(LOCK_MATCHDAYS).await;
     let score = build_score("live", 1, 0);
 
     let terminate_during_request = async {
-        database.wait_for_blocked_query().await;
+        database.wait_for_blocked_queries(1).await;
         let unlock_after_signal = async {
             wait_until("the server stops accepting", async || {
                 TcpStream::connect(client.address).await.is_err()

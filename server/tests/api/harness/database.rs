@@ -8,7 +8,7 @@ use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
 use url::Url;
 use uuid::Uuid;
 
-use super::{TEST_TIMEOUT, wait_until};
+use super::TEST_TIMEOUT;
 
 const DEFAULT_DATABASE_URL: &str = "postgres://postgres@127.0.0.1:5432/quince";
 
@@ -68,15 +68,6 @@ impl TestDatabase {
         settings
             .map(|(name, value)| (name.to_string(), value.to_string()))
             .collect()
-    }
-
-    pub async fn wait_for_blocked_query(&self) {
-        let blocked =
-            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        wait_until("a query waits for a lock", async || {
-            self.count_rows(blocked).await > 0
-        })
-        .await;
     }
 
     /// `from_clause` is a table name, with an optional `WHERE`.

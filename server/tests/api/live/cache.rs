@@ -23,17 +23,13 @@ async fn write_during_a_load_never_pairs_a_score_with_another_revision() {
     server.publish_closed_matchday().await;
     let mut socket = server.open_socket().await.unwrap();
     let database = &server.database;
-    let mut writer = database.pool.begin().await.unwrap();
-    sqlx::raw_sql("LOCK TABLE matches")
-        .execute(&mut *writer)
-        .await
-        .unwrap();
+    let mut writer = database.hold_locks("LOCK TABLE matches").await;
     let first_write = "UPDATE matchdays SET revision = 2; NOTIFY matchdays_changed";
     sqlx::raw_sql(first_write)
         .execute(&database.pool)
         .await
         .unwrap();
-    database.wait_for_blocked_query().await;
+    database.wait_for_blocked_queries(1).await;
 
     let second_write = "UPDATE matchdays SET revision = 3; NOTIFY matchdays_changed;
         UPDATE matches SET state = 'live', home_goals = 1, away_goals = 0";
