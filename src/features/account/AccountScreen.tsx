@@ -14,6 +14,7 @@ import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
 import { Text } from '@/shared/components/ui/Text';
 import { useServices } from '@/shared/services/context';
 import { useSession } from '@/state/session';
+import { useIsAdult } from '@/state/settings';
 
 import { AgeRow } from './AgeRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
@@ -27,6 +28,7 @@ export function AccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { appVersion } = useServices();
   const { account } = useSession();
+  const isAdult = useIsAdult();
   const { retry } = useSync();
 
   return (
@@ -35,7 +37,7 @@ export function AccountScreen(): ReactElement {
       {/* The key scrolls back to the profile card when the session changes. */}
       <ScreenContent key={account?.id} onRefresh={retry}>
         <ProfileCard />
-        {account && <SyncSection />}
+        {account && isAdult && <SyncSection />}
 
         <Section title={t('sections.settings')}>
           <RowCard>

@@ -3,7 +3,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/shared/components/feedback/Banner';
 import { Skeleton, SkeletonBlock } from '@/shared/components/feedback/Skeleton';
 import { Button } from '@/shared/components/ui/Button';
 import { HeroCard } from '@/shared/components/ui/Card';
@@ -13,6 +12,7 @@ import { useSession } from '@/state/session';
 import { useIsAdult } from '@/state/settings';
 
 import { IconCircle } from './IconCircle';
+import { SessionExpiredBanner } from './SessionExpiredBanner';
 
 interface IdentityCardProps extends PropsWithChildren {
   icon: IconName;
@@ -42,7 +42,7 @@ function IdentityCard({ icon, title, message, children }: IdentityCardProps): Re
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { status, account, expiredEmail } = useSession();
+  const { status, account } = useSession();
   const isAdult = useIsAdult();
 
   if (status === 'loading') {
@@ -67,14 +67,7 @@ export function ProfileCard(): ReactElement {
       title={t('profile.guest')}
       message={t('profile.invitation')}
     >
-      {expiredEmail !== null && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          title={t('profile.expiredTitle')}
-          message={t('profile.expiredMessage')}
-        />
-      )}
+      <SessionExpiredBanner hasAction={false} />
       <Button
         label={t('signIn.title')}
         icon="log-in-outline"
