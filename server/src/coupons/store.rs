@@ -1,4 +1,4 @@
-//! bench/couponWrites.sql repeats the statements of a PUT as its baseline.
+//! bench/accounts/couponPut.sql repeats the statements of a PUT as its baseline.
 
 use chrono::{DateTime, Utc};
 use sqlx::types::Json;
