@@ -19,6 +19,6 @@ export async function launchIntoNotificationSettings(device, settings = {}) {
 }
 
 export async function setToggle(name, isOn) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent.press(screen.getByRole('switch', { name, checked: !isOn }));
   await advanceTime();
 }

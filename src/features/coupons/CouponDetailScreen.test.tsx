@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
 import { buildFinalResult, buildPrizes } from '../../../dev/sample-data/results';
@@ -108,7 +108,7 @@ describe('prizes', () => {
     await finishMatches('111111111111121');
     await publishPrizes();
 
-    fireEvent(screen.getByRole('switch', { name: 'Mark as bought' }), 'valueChange', true);
+    await press('Mark as bought', 'switch');
 
     expect(await screen.findByText('You won')).toBeOnTheScreen();
   });

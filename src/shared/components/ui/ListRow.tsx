@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { colors, tintClasses, type TintTone } from '../../styles/theme';
+import { tintClasses, type TintTone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-2.5';
@@ -88,19 +89,17 @@ interface SwitchRowProps extends RowContentProps {
 
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
   return (
-    <View className={ROW_CLASSES}>
+    <Pressable
+      role="switch"
+      aria-label={content.title}
+      aria-checked={isOn}
+      accessibilityHint={content.description}
+      disabled={content.isDisabled}
+      onPress={() => onChange(!isOn)}
+      className={`${ROW_CLASSES} active:bg-elevated`}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        accessibilityHint={content.description}
-        value={isOn}
-        disabled={content.isDisabled}
-        onValueChange={onChange}
-        hitSlop={12}
-        trackColor={{ false: colors.disabled, true: colors.primary }}
-        thumbColor={colors.foreground}
-        ios_backgroundColor={colors.disabled}
-      />
-    </View>
+      <SwitchIndicator isOn={isOn} />
+    </Pressable>
   );
 }
