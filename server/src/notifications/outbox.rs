@@ -1,7 +1,7 @@
 //! Claims and settles the messages of the outbox.
 //!
 //! Each statement commits on its own, and locks either one installation or the messages of one
-//! event. That lock order is what keeps senders and installation deletes from deadlocking.
+//! event. Locking both would deadlock with the cascade from a deleted installation.
 
 use std::time::Duration;
 

@@ -149,7 +149,7 @@ fn describe_prizes(lines: &[PrizeLine], has_amounts: bool, language: Language) -
     if descriptions.is_empty() {
         return select_text(language, "No winners.", "Sin acertantes.").to_owned();
     }
-    descriptions.join(" · ")
+    descriptions.join("\n")
 }
 
 fn describe_prize(line: &PrizeLine, has_amounts: bool, language: Language) -> String {

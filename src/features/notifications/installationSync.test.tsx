@@ -22,7 +22,7 @@ import { DEFAULT_PREFERENCES } from './preferences';
 
 const EMAIL = 'player@example.com';
 const FINALS = 'Each final result';
-const FAILURE_TITLE = "Couldn't update your notifications";
+const FAILURE_TITLE = 'Changes not applied yet';
 
 const listInstallationRequests = (device) =>
   device.requests.filter((request) => request.includes('/v1/installations/'));

@@ -2,6 +2,8 @@ use std::ops::Deref;
 use std::process::{ExitStatus, Stdio};
 use std::sync::Arc;
 
+use reqwest::Method;
+use serde_json::Value;
 use tempfile::NamedTempFile;
 use tokio::io::{AsyncBufReadExt, BufReader};
 use tokio::process::{Child, Command};
@@ -58,6 +60,30 @@ impl ServerProcess {
     /// The log so far, one JSON object a line.
     pub fn read_log(&self) -> String {
         std::fs::read_to_string(&self.log_file).unwrap()
+    }
+
+    /// Fails if any line is not a JSON object of its own.
+    pub fn parse_log(&self) -> Vec<Value> {
+        self.read_log()
+            .lines()
+            .map(|line| serde_json::from_str(line).unwrap())
+            .collect()
+    }
+
+    /// Needs `METRICS_ADDRESS`.
+    pub async fn scrape_metrics(&self) -> String {
+        let log = self.parse_log();
+        let address = log
+            .iter()
+            .find_map(|entry| entry["fields"]["metrics_address"].as_str())
+            .unwrap();
+        let client = ApiClient::new(address.parse().unwrap(), "");
+        let response = client
+            .build_request(Method::GET, "/metrics")
+            .send()
+            .await
+            .unwrap();
+        response.text().await.unwrap()
     }
 
     /// Sends SIGKILL and waits for the exit.

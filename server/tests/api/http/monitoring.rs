@@ -1,34 +1,9 @@
-use reqwest::Method;
-use serde_json::{Value, json};
+use serde_json::json;
 
 use crate::harness::*;
 
 async fn start_process(overrides: &[(&str, &str)]) -> ServerProcess {
     ServerProcess::start_on(&TestDatabase::create().await, overrides).await
-}
-
-/// Fails if any line is not a JSON object of its own.
-fn parse_log(server: &ServerProcess) -> Vec<Value> {
-    server
-        .read_log()
-        .lines()
-        .map(|line| serde_json::from_str(line).unwrap())
-        .collect()
-}
-
-async fn scrape_metrics(server: &ServerProcess) -> String {
-    let log = parse_log(server);
-    let address = log
-        .iter()
-        .find_map(|entry| entry["fields"]["metrics_address"].as_str())
-        .unwrap();
-    let client = ApiClient::new(address.parse().unwrap(), "");
-    let response = client
-        .build_request(Method::GET, "/metrics")
-        .send()
-        .await
-        .unwrap();
-    response.text().await.unwrap()
 }
 
 #[tokio::test]
@@ -40,7 +15,7 @@ async fn metrics_count_requests_by_route_on_the_private_address_only() {
         .await
         .expect_status(404);
 
-    let metrics = scrape_metrics(&server).await;
+    let metrics = server.scrape_metrics().await;
 
     for expected in [
         r#"quince_http_requests_total{route="/v1/matchdays/current",status="200"} 1"#,
@@ -57,12 +32,12 @@ async fn socket_gauge_follows_the_open_sockets() {
 
     let socket = server.open_socket().await.unwrap();
     wait_until("the gauge is 1", async || {
-        scrape_metrics(&server).await.contains("quince_sockets 1")
+        server.scrape_metrics().await.contains("quince_sockets 1")
     })
     .await;
     drop(socket);
     wait_until("the gauge is 0", async || {
-        scrape_metrics(&server).await.contains("quince_sockets 0")
+        server.scrape_metrics().await.contains("quince_sockets 0")
     })
     .await;
 }
@@ -77,7 +52,7 @@ async fn refused_text_with_a_line_break_stays_inside_one_log_entry() {
         .await
         .expect_status(400);
 
-    let log = parse_log(&server);
+    let log = server.parse_log();
     let mut details = log
         .iter()
         .filter_map(|entry| entry["fields"]["detail"].as_str());

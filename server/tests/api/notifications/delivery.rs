@@ -1,5 +1,6 @@
 //! Retries, expiry and failures that the relay reports.
 
+use super::relay::TestRelay;
 use super::setup::*;
 use crate::harness::*;
 
@@ -121,4 +122,41 @@ async fn failure_without_a_token_retries_the_whole_notification() {
     server.relay.configure(|relay| relay.errors.clear());
     server.wait_for_empty_outbox().await;
     assert_eq!(server.relay.list_tokens(), [TOKEN]);
+}
+
+#[tokio::test]
+async fn outbox_age_gauge_rises_during_an_outage_and_returns_to_zero() {
+    let (database, relay) = (TestDatabase::create().await, TestRelay::start().await);
+    let settings = [
+        ("PUSH_RELAY_URL", relay.url.as_str()),
+        ("METRICS_ADDRESS", "127.0.0.1:0"),
+    ];
+    let server = ServerProcess::start_on(&database, &settings).await;
+    let read_age_seconds = async || -> Option<f64> {
+        let metrics = server.scrape_metrics().await;
+        let value = metrics
+            .lines()
+            .find_map(|line| line.strip_prefix("quince_outbox_age_seconds "));
+        value?.parse().ok()
+    };
+    server.publish_closed_matchday().await;
+    server
+        .register_installation(&build_installation(TOKEN, &["finals"]))
+        .await;
+
+    relay.configure(|relay| relay.is_down = true);
+    server
+        .put_result(MATCHDAY_ID, 1, &build_score("finished", 1, 0))
+        .await
+        .expect_status(200);
+    wait_until("the age is above 0", async || {
+        read_age_seconds().await > Some(0.0)
+    })
+    .await;
+
+    relay.configure(|relay| relay.is_down = false);
+    wait_until("the age is 0", async || {
+        read_age_seconds().await == Some(0.0)
+    })
+    .await;
 }

@@ -8,6 +8,8 @@ use uuid::Uuid;
 use super::setup::*;
 use crate::harness::*;
 
+const UNBOUND_INSTALLATIONS: &str = "installations WHERE session_id IS NULL";
+
 async fn delete_installation(server: &ApiClient, id: Uuid) -> TestResponse {
     send_request(server.build_request(Method::DELETE, &format!("/v1/installations/{id}"))).await
 }
@@ -124,4 +126,37 @@ async fn installation_id_is_never_logged() {
     let log = server.read_log();
     assert!(log.contains("/v1/installations/{id}"), "log: {log}");
     assert!(!log.contains(&id.to_string()), "log: {log}");
+}
+
+#[tokio::test]
+async fn signing_out_unbinds_the_installation() {
+    let server = TestServer::start().await;
+    let session_token = server.database.create_session(EMAIL).await;
+    let request =
+        server.build_installation_request(Uuid::new_v4(), &build_installation(TOKEN, &[]));
+    send_request(request.bearer_auth(&session_token))
+        .await
+        .expect_status(204);
+    assert_eq!(server.database.count_rows(UNBOUND_INSTALLATIONS).await, 0);
+
+    server.sign_out(&session_token).await.expect_status(204);
+
+    assert_eq!(server.database.count_rows(UNBOUND_INSTALLATIONS).await, 1);
+}
+
+#[tokio::test]
+async fn put_during_a_sign_out_stores_an_unbound_installation() {
+    let server = TestServer::start().await;
+    let session_token = server.database.create_session(EMAIL).await;
+    let sign_out = server.database.hold_locks("DELETE FROM sessions").await;
+    let request =
+        server.build_installation_request(Uuid::new_v4(), &build_installation(TOKEN, &[]));
+
+    let (response, ()) = tokio::join!(send_request(request.bearer_auth(&session_token)), async {
+        server.database.wait_for_blocked_queries(1).await;
+        sign_out.commit().await.unwrap();
+    });
+
+    response.expect_status(204);
+    assert_eq!(server.database.count_rows(UNBOUND_INSTALLATIONS).await, 1);
 }

@@ -6,9 +6,6 @@ use super::relay::TestRelay;
 use super::setup::*;
 use crate::harness::*;
 
-const LOCK_WAITS: &str =
-    "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-
 #[tokio::test]
 async fn two_replicas_send_each_message_once() {
     // More than one expansion chunk, and more batches than one replica has senders.
@@ -35,28 +32,27 @@ async fn two_replicas_send_each_message_once() {
 async fn result_commits_one_event_while_the_installations_are_locked() {
     let server = PushServer::start_in_play().await;
     server.insert_installations(100).await;
-    let mut transaction = server.database.pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM installations FOR UPDATE")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    let transaction = server
+        .database
+        .hold_locks("SELECT FROM installations FOR UPDATE")
+        .await;
 
     server.finish_match(1, 0).await;
 
     assert_eq!(server.database.count_rows("notification_events").await, 1);
     assert_eq!(server.database.count_rows("notification_messages").await, 0);
+    transaction.rollback().await.unwrap();
 }
 
 #[tokio::test]
 async fn correction_commits_while_the_result_is_being_expanded() {
     let server = PushServer::start_in_play().await;
-    let mut transaction = server.database.pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM installations FOR UPDATE")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    let transaction = server
+        .database
+        .hold_locks("SELECT FROM installations FOR UPDATE")
+        .await;
     server.finish_match(1, 0).await;
-    server.wait_for_row_count(LOCK_WAITS, 1).await;
+    server.database.wait_for_blocked_queries(1).await;
 
     server.finish_match(1, 1).await;
 
@@ -72,13 +68,12 @@ async fn correction_commits_while_the_result_is_being_expanded() {
 async fn installation_deleted_during_the_expansion_is_skipped() {
     let server = PushServer::start_in_play().await;
     server.subscribe("deleted", &["finals"]).await;
-    let mut transaction = server.database.pool.begin().await.unwrap();
-    sqlx::query("DELETE FROM installations WHERE device_token = 'deleted'")
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+    let transaction = server
+        .database
+        .hold_locks("DELETE FROM installations WHERE device_token = 'deleted'")
+        .await;
     server.finish_match(1, 0).await;
-    server.wait_for_row_count(LOCK_WAITS, 1).await;
+    server.database.wait_for_blocked_queries(1).await;
 
     transaction.commit().await.unwrap();
 

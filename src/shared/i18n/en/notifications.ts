@@ -25,8 +25,8 @@ export const notifications = {
     message: 'Your changes are saved and will apply when you reconnect.',
   },
   failure: {
-    title: "Couldn't update your notifications",
-    message: 'Your changes are saved on this phone, and Quince will keep trying.',
+    title: 'Changes not applied yet',
+    message: "They're saved. We'll keep trying.",
     action: 'Retry',
   },
   unavailable: {

@@ -9,11 +9,11 @@ export const notifications: typeof english = {
     filter: 'Filtro',
   },
   preferences: {
-    jackpot: { title: 'Bote publicado', description: 'Cuando una jornada tiene bote' },
+    jackpot: { title: 'Bote publicado', description: 'El bote de cada jornada' },
     closingReminder: { title: 'Cierre en una hora', description: 'Un aviso antes del cierre' },
     finals: { title: 'Cada resultado final', description: 'El marcador y el signo' },
     scrutiny: { title: 'Escrutinio publicado', description: 'Acertantes por categoría' },
-    prizes: { title: 'Premios publicados', description: 'Lo que paga cada categoría' },
+    prizes: { title: 'Premios publicados', description: 'Importes por categoría' },
     onlyMine: {
       title: 'Solo partidos de mis boletos',
       description: 'Limita todo lo anterior a las jornadas en las que tienes un boleto',
@@ -31,8 +31,8 @@ export const notifications: typeof english = {
     message: 'Tus cambios se guardan y se aplicarán cuando vuelvas a conectarte.',
   },
   failure: {
-    title: 'No se han podido actualizar tus notificaciones',
-    message: 'Tus cambios están guardados en este móvil y Quince seguirá intentándolo.',
+    title: 'Cambios sin aplicar',
+    message: 'Están guardados. Seguiremos intentándolo.',
     action: 'Reintentar',
   },
   unavailable: {
