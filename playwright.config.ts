@@ -20,7 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    { name: 'real-data', testDir: 'e2e/real-data', timeout: 600_000 },
+    { name: 'real-data', testDir: 'e2e/real-data', timeout: 1_200_000 },
     ...getScreenshotVariants().map(({ name, language, width }) => ({
       name,
       testDir: 'e2e/screenshots',

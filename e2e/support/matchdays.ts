@@ -1,6 +1,7 @@
 import { SIGNS, type CouponContent } from '@/domain/types';
 
 import type { Matchday } from '../../dev/api/types';
+import { buildLeagueCsv } from '../../dev/sample-data/league';
 import {
   buildPublication,
   DAY_MS,
@@ -12,6 +13,9 @@ import type { AdminClient } from '../../dev/stack/adminClient';
 
 /** The signs that `finishMatches` enters. Match 15 ends 2-1. */
 export const RESULT_SIGNS = '12X11X2112X1211';
+
+/** Twelve bets: one misses row 2 only, and none hits all 14. */
+export const MULTIPLE_PICKS = ['1X2', '1', 'X2', '1', '1X', ...RESULT_SIGNS.slice(5, 14)];
 
 /** Closes on the next Saturday that is more than a day away. */
 export function publishOpenMatchday(
@@ -63,6 +67,11 @@ export async function publishScrutinisedMatchday(
   const { id } = await publishClosedMatchday(admin, options);
   await finishMatches(admin, id);
   return admin.setPrizes(id, buildPrizes());
+}
+
+/** Gives the published matchdays their insights. */
+export async function importSampleLeague(admin: AdminClient): Promise<void> {
+  await admin.importFile('football-data', buildLeagueCsv(await admin.listMatchdays()));
 }
 
 /** A coupon saved in time. By default it is a single that hits every row and the Pleno. */
