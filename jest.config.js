@@ -21,6 +21,9 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: [path.join(__dirname, 'test/setup.tsx')],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyModule.js',
+    // Metro bundles this source, in which Babel finds the worklets; the CommonJS build hides them.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@/(.*)$': '<rootDir>/src/$1',
   },
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],

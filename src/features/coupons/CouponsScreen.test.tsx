@@ -96,8 +96,8 @@ it('scores a coupon offline a year after its matchday', async () => {
   await launchApp(device);
   await advanceTime(2000);
 
-  device.setAirplaneMode(true);
   screen.unmount();
+  device.setAirplaneMode(true);
   jest.setSystemTime(START_TIME + 365 * DAY_MS);
   await launchApp(device);
   await openTab('My coupons');

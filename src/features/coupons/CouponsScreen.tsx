@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SessionExpiredBanner } from '@/features/account/SessionExpiredBanner';
 import { useCurrentIdsQuery } from '@/features/matchday/hooks';
 import { sortMatchdayIdsNewestFirst } from '@/features/matchday/matchdayId';
 import { StaleDataBanner } from '@/shared/components/feedback/LoadState';
@@ -52,6 +53,7 @@ export function CouponsScreen({ route }: CouponsScreenProps): ReactElement {
           )}
         </TabHeader>
       )}
+      <SessionExpiredBanner className="mx-4 mb-2" />
       {query.data && <StaleDataBanner query={query} className="mx-4 mb-2" />}
       {hasCoupons && (
         <FilterPills

@@ -39,7 +39,7 @@ export function EditorHeader({ matchday, isClosed }: EditorHeaderProps): ReactEl
   return (
     <StackHeader title={isNew ? t('common:newCoupon') : t('editTitle')} subtitle={subtitle}>
       {matchday && !isClosed && (
-        <IconButton icon="refresh" label={t('clear')} onPress={clearDraft} />
+        <IconButton icon="trash-outline" label={t('clear')} onPress={clearDraft} />
       )}
     </StackHeader>
   );

@@ -43,7 +43,7 @@ export function EditorTools({ matchday }: { matchday: Matchday }): ReactElement 
         <Pill
           icon="sparkles-outline"
           label={t('tools:smartFill.title')}
-          onPress={() => showSheet('tools:smartFill.title')}
+          onPress={() => showSheet('smartFill')}
         />
         {isMultiple && (
           <Pill icon="funnel-outline" label={t('reduce')} onPress={() => showSheet('reduce')} />

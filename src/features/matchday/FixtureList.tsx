@@ -65,8 +65,8 @@ export function FixtureList({ matchday }: { matchday: Matchday }): ReactElement 
 
   return (
     <>
-      {groupMatchesByDay(matchday.matches).map(({ firstKickoff, matches }) => {
-        const title = firstKickoff === null ? t('matches') : formatLongDate(firstKickoff);
+      {groupMatchesByDay(matchday.matches).map(({ dayStart, matches }) => {
+        const title = dayStart === null ? t('matches') : formatLongDate(dayStart);
         return (
           <Section key={title} title={title}>
             <RowCard>

@@ -71,7 +71,7 @@ it.each([
   async (_name, serverLeadMs) => {
     const { device } = setUpApp({ apiOptions: { getTime: () => Date.now() + serverLeadMs } });
     await launchApp(device);
-    device.setAirplaneMode(true);
+    act(() => device.setAirplaneMode(true));
 
     await jumpToTime(CLOSING_TIME - serverLeadMs - 5000);
     expect(screen.getByText('Open')).toBeOnTheScreen();

@@ -1,25 +1,21 @@
 import type { Match } from '@/shared/api/types';
 
 export interface MatchGroup {
-  /** The first kick-off of the day; null for the matches whose kick-off is unknown. */
-  firstKickoff: string | null;
+  /** The start of the day, in milliseconds since the Unix epoch; null for unknown kick-offs. */
+  dayStart: number | null;
   matches: Match[];
 }
 
-const getKickoffTime = ({ kickoff }: Match): number => (kickoff === null ? 0 : Date.parse(kickoff));
-
-/** Groups by the phone's calendar day, in kick-off order. Unknown kick-offs come first. */
+/** Groups by the phone's calendar day, keeping the coupon's order. Unknown kick-offs come first. */
 export function groupMatchesByDay(matches: readonly Match[]): MatchGroup[] {
-  const groups = new Map<string, MatchGroup>();
-  const sortedMatches = [...matches].sort(
-    (first, second) =>
-      getKickoffTime(first) - getKickoffTime(second) || first.position - second.position,
-  );
-  for (const match of sortedMatches) {
-    const day = new Date(getKickoffTime(match)).toDateString();
-    const group = groups.get(day) ?? { firstKickoff: match.kickoff, matches: [] };
+  const groups = new Map<number | null, MatchGroup>();
+  for (const match of matches) {
+    const dayStart = match.kickoff === null ? null : new Date(match.kickoff).setHours(0, 0, 0, 0);
+    const group = groups.get(dayStart) ?? { dayStart, matches: [] };
     group.matches.push(match);
-    groups.set(day, group);
+    groups.set(dayStart, group);
   }
-  return [...groups.values()];
+  return [...groups.values()].sort(
+    (first, second) => (first.dayStart ?? 0) - (second.dayStart ?? 0),
+  );
 }

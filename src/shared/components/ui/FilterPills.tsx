@@ -25,7 +25,7 @@ export function FilterPills({
       horizontal
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4 pb-1"
+      contentContainerClassName="gap-2 px-4 pb-2"
       initialNumToRender={5}
       windowSize={3}
       data={[null, ...values]}

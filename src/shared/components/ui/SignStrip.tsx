@@ -9,7 +9,8 @@ export type SignCellState = 'idle' | 'hit' | 'miss' | 'live';
 export const SIGN_CELL_STYLES: Record<SignCellState, { className: string; tone: Tone }> = {
   idle: { className: 'border-transparent bg-elevated', tone: 'default' },
   hit: { className: 'border-transparent bg-success/15', tone: 'success' },
-  miss: { className: 'border-transparent bg-error/15', tone: 'error' },
+  // The dashes tell a miss from a hit without relying on colour.
+  miss: { className: 'border-dashed border-danger/70 bg-error/15', tone: 'error' },
   live: { className: 'border-primary', tone: 'primary' },
 };
 
@@ -32,8 +33,7 @@ export function SignStrip({ signs, states }: SignStripProps): ReactElement {
   return (
     <View aria-hidden className="flex-row gap-0.5">
       {signs.map((sign, index) => {
-        const state = states?.[index] ?? 'idle';
-        const { className, tone } = SIGN_CELL_STYLES[state];
+        const { className, tone } = SIGN_CELL_STYLES[states?.[index] ?? 'idle'];
         const { fontSize, flexGrow } = CELL_SIZES[sign.length] ?? {};
         return (
           <View
@@ -46,7 +46,6 @@ export function SignStrip({ signs, states }: SignStripProps): ReactElement {
               weight="bold"
               tone={sign === '' ? 'muted' : tone}
               allowFontScaling={false}
-              className={state === 'miss' ? 'line-through' : ''}
               style={{ fontSize }}
             >
               {sign || '·'}
