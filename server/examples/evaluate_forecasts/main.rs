@@ -1,8 +1,9 @@
 //! Scores the forecasts walk-forward: each match is forecast from earlier days only, with Elo
-//! parameters chosen on the seasons before the scored ones.
+//! parameters chosen on the seasons before its own.
 //!
 //! Usage: `cargo run --example evaluate_forecasts -- DIRECTORY/SP*.csv`
 
+mod fitting;
 mod metrics;
 mod sample;
 
@@ -15,11 +16,11 @@ use quince_server::insights::elo::EloParameters;
 use quince_server::insights::pleno::forecast_goals;
 use quince_server::insights::probabilities::SignProbabilities;
 
+use self::fitting::{choose_parameters, score_candidates};
 use self::metrics::{Forecast, compute_ranked_probability_score, print_calibration};
 use self::sample::{Dataset, Sample};
 
-/// Seasons are named by the year in which they start. 2017-18 only initializes the ratings.
-const FITTING_SEASONS: RangeInclusive<i32> = 2018..=2018;
+/// Seasons are named by the year in which they start.
 const SCORED_SEASONS: RangeInclusive<i32> = 2019..=2024;
 const DIVISIONS: [&str; 2] = ["SP1", "SP2"];
 
@@ -44,15 +45,25 @@ struct Arguments {
 
 fn main() -> anyhow::Result<()> {
     let dataset = Dataset::read(&Arguments::parse().files)?;
-    let fitted = fit_parameters(&dataset.keep_until(*FITTING_SEASONS.end()));
-    println!("Fitted on 2017-18 and 2018-19: {fitted:?}\n");
+    let candidates = score_candidates(&dataset);
 
-    let mut samples = dataset.forecast_seasons(EloParameters::FITTED, SCORED_SEASONS);
-    samples.retain(|sample| sample.closing_odds.is_some());
+    let mut samples = Vec::new();
+    for season_year in SCORED_SEASONS {
+        let parameters = choose_parameters(&candidates, season_year);
+        println!("{season_year}: {parameters:?}");
+        let season = dataset.forecast_matches(parameters).into_iter();
+        samples.extend(
+            season.filter(|sample| {
+                sample.season_year == season_year && sample.closing_odds.is_some()
+            }),
+        );
+    }
     ensure!(
         !samples.is_empty(),
         "the files hold no match of {SCORED_SEASONS:?} with closing odds"
     );
+    let latest_parameters = choose_parameters(&candidates, SCORED_SEASONS.end() + 1);
+    println!("Later seasons: {latest_parameters:?}\n");
 
     let meets_targets = print_scores(&samples);
     for (name, forecaster, _) in FORECASTERS {
@@ -61,48 +72,11 @@ fn main() -> anyhow::Result<()> {
     print_calibration("Pleno goals", &list_goal_forecasts(&samples));
 
     ensure!(
-        fitted == EloParameters::FITTED,
-        "the fitted parameters differ from EloParameters::FITTED"
+        latest_parameters == EloParameters::FITTED,
+        "EloParameters::FITTED differs from {latest_parameters:?}"
     );
     ensure!(meets_targets, "a forecaster missed its target");
     Ok(())
-}
-
-/// Searches a grid for the lowest ranked probability score on `FITTING_SEASONS`.
-fn fit_parameters(dataset: &Dataset) -> EloParameters {
-    let mut best = (f64::INFINITY, EloParameters::FITTED);
-    for k_factor in [3.0, 4.0, 6.0, 8.0] {
-        for home_advantage in [50.0, 65.0, 80.0] {
-            for top_division_rating in [100.0, 150.0, 200.0] {
-                let rating_parameters = EloParameters {
-                    k_factor,
-                    home_advantage,
-                    top_division_rating,
-                    ..EloParameters::FITTED
-                };
-                let samples = dataset.forecast_seasons(rating_parameters, FITTING_SEASONS);
-                for logit_scale in [100.0, 125.0, 150.0, 175.0] {
-                    for draw_threshold in [0.55, 0.65, 0.75, 0.85] {
-                        let parameters = EloParameters {
-                            logit_scale,
-                            draw_threshold,
-                            ..rating_parameters
-                        };
-                        let forecaster =
-                            |sample: &Sample| Some(parameters.forecast_signs(sample.ratings));
-                        let score = compute_ranked_probability_score(&list_sign_forecasts(
-                            samples.iter(),
-                            forecaster,
-                        ));
-                        if score < best.0 {
-                            best = (score, parameters);
-                        }
-                    }
-                }
-            }
-        }
-    }
-    best.1
 }
 
 /// Returns whether every forecaster meets its target.
@@ -131,16 +105,10 @@ fn print_scores(samples: &[Sample]) -> bool {
 
 fn list_sign_forecasts<'a>(
     samples: impl Iterator<Item = &'a Sample>,
-    forecaster: impl Fn(&Sample) -> Option<SignProbabilities>,
+    forecaster: Forecaster,
 ) -> Vec<Forecast<3>> {
     samples
-        .filter_map(|sample| {
-            let outcome_index = (1 + (sample.score.away - sample.score.home).signum()) as usize;
-            Some(Forecast {
-                probabilities: forecaster(sample)?,
-                outcome_index,
-            })
-        })
+        .filter_map(|sample| Some(sample.build_forecast(forecaster(sample)?)))
         .collect()
 }
 

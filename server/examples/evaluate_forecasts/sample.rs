@@ -1,8 +1,7 @@
 //! Reads the files and forecasts their matches with the server's own code.
 
 use std::collections::HashMap;
-use std::ops::RangeInclusive;
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 
 use anyhow::Context;
 use chrono::{DateTime, NaiveDate};
@@ -13,11 +12,14 @@ use quince_server::insights::league::{League, StoredMatch};
 use quince_server::insights::league_match::{LeagueMatch, Score, get_season_year};
 use quince_server::insights::probabilities::{Odds, SignProbabilities};
 
+use crate::metrics::Forecast;
+
 /// The columns of Pinnacle's closing odds, the baseline.
 const CLOSING_ODDS_PREFIX: &str = "PSC";
 
 pub struct Sample {
     pub division: String,
+    pub season_year: i32,
     pub score: Score,
     pub ratings: [f64; 2],
     pub model: SignProbabilities,
@@ -25,7 +27,18 @@ pub struct Sample {
     pub closing_odds: Option<SignProbabilities>,
 }
 
-#[derive(Default, Clone)]
+impl Sample {
+    /// Pairs `probabilities` with the sign that came out.
+    pub fn build_forecast(&self, probabilities: SignProbabilities) -> Forecast<3> {
+        let outcome_index = (1 + (self.score.away - self.score.home).signum()) as usize;
+        Forecast {
+            probabilities,
+            outcome_index,
+        }
+    }
+}
+
+#[derive(Default)]
 pub struct Dataset {
     matches: Vec<LeagueMatch>,
     /// Keyed by date and home team.
@@ -43,7 +56,7 @@ impl Dataset {
         Ok(dataset)
     }
 
-    fn append_file(&mut self, path: &PathBuf) -> anyhow::Result<()> {
+    fn append_file(&mut self, path: &Path) -> anyhow::Result<()> {
         let bytes = std::fs::read(path)?;
         for (row, parsed) in table::read_rows(&bytes)?
             .iter()
@@ -58,19 +71,8 @@ impl Dataset {
         Ok(())
     }
 
-    pub fn keep_until(&self, season_year: i32) -> Self {
-        let mut dataset = self.clone();
-        dataset
-            .matches
-            .retain(|data| get_season_year(data.date) <= season_year);
-        dataset
-    }
-
-    pub fn forecast_seasons(
-        &self,
-        elo: EloParameters,
-        season_years: RangeInclusive<i32>,
-    ) -> Vec<Sample> {
+    /// Forecasts each played match from the results of earlier days.
+    pub fn forecast_matches(&self, elo: EloParameters) -> Vec<Sample> {
         let stored_matches = (0..)
             .zip(&self.matches)
             .map(|(id, data)| StoredMatch {
@@ -82,13 +84,13 @@ impl Dataset {
         League::new(stored_matches, TeamAliases::new(&[]), elo)
             .list_matches()
             .iter()
-            .filter(|listed| season_years.contains(&get_season_year(listed.data.date)))
             .filter_map(|listed| {
                 let closing_odds = self
                     .closing_odds
                     .get(&(listed.data.date, listed.data.home_team.clone()));
                 Some(Sample {
                     division: listed.data.division.clone(),
+                    season_year: get_season_year(listed.data.date),
                     score: listed.data.score?,
                     ratings: listed.ratings,
                     model: elo.forecast_signs(listed.ratings),

@@ -24,7 +24,7 @@ pub struct TeamAliases {
 
 /// Reduces `name` to its letters and digits, in lower case and without accents.
 pub fn normalize_name(name: &str) -> String {
-    name.nfd()
+    name.nfkd()
         .filter(|character| character.is_alphanumeric())
         .flat_map(char::to_lowercase)
         .collect()

@@ -86,7 +86,7 @@ impl InsightsCache {
         let version = store::load_version(&mut *transaction).await?;
         let aliases = TeamAliases::new(&store::load_aliases(&mut *transaction).await?);
         let staff_percentages = store::load_staff_percentages(&mut transaction).await?;
-        let matches = league_store::load_matches(&mut transaction).await?;
+        let matches = league_store::load_matches(&mut transaction, None).await?;
         transaction.commit().await?;
 
         let league =

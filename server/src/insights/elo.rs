@@ -23,13 +23,13 @@ pub struct EloParameters {
 }
 
 impl EloParameters {
-    /// The best parameters on 2017-18 and 2018-19, as `cargo run --example evaluate_forecasts` finds them.
+    /// The best parameters on 2018-19 to 2024-25, as the `evaluate_forecasts` example finds them.
     pub const FITTED: Self = Self {
         k_factor: 4.0,
         home_advantage: 65.0,
         top_division_rating: 150.0,
-        logit_scale: 125.0,
-        draw_threshold: 0.75,
+        logit_scale: 150.0,
+        draw_threshold: 0.65,
     };
 
     pub fn get_initial_rating(&self, first_match: &LeagueMatch) -> f64 {

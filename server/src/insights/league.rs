@@ -77,19 +77,23 @@ impl League {
             teams: Vec::new(),
             team_indexes: HashMap::new(),
         };
+        // Each spelling is normalized once, not once a match.
+        let mut teams_by_name = HashMap::new();
         for stored in stored_matches {
-            league.append_match(stored);
+            let teams = [&stored.data.home_team, &stored.data.away_team].map(|name| {
+                *teams_by_name
+                    .entry(name.clone())
+                    .or_insert_with(|| league.register_team(name))
+            });
+            league.append_match(stored, teams);
         }
         league
     }
 
-    fn append_match(
-        &mut self,
-        StoredMatch {
+    fn append_match(&mut self, stored: StoredMatch, teams: [TeamIndex; 2]) {
+        let StoredMatch {
             data, updated_at, ..
-        }: StoredMatch,
-    ) {
-        let teams = [&data.home_team, &data.away_team].map(|name| self.register_team(name));
+        } = stored;
         let ratings = teams.map(
             |team| match self.list_recent_results(team, data.date).next() {
                 Some((previous, _)) => previous.get_rating_after(team),

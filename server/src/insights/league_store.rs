@@ -1,16 +1,25 @@
 //! SQL for the imported league matches.
 
+use std::ops::RangeInclusive;
+
+use chrono::NaiveDate;
 use sqlx::PgConnection;
 
 use super::league::StoredMatch;
 use super::league_match::{LeagueMatch, Score};
 use super::probabilities::Odds;
 
-pub async fn load_matches(connection: &mut PgConnection) -> sqlx::Result<Vec<StoredMatch>> {
+/// Loads the matches in `dates`, or all of them.
+pub async fn load_matches(
+    connection: &mut PgConnection,
+    dates: Option<RangeInclusive<NaiveDate>>,
+) -> sqlx::Result<Vec<StoredMatch>> {
     sqlx::query!(
         "SELECT id, division, date, home_team, away_team, home_goals, away_goals,
                 home_odds, draw_odds, away_odds, updated_at
-         FROM league_matches ORDER BY id"
+         FROM league_matches WHERE $1::date IS NULL OR date BETWEEN $1 AND $2 ORDER BY id",
+        dates.as_ref().map(RangeInclusive::start),
+        dates.as_ref().map(RangeInclusive::end),
     )
     .map(|row| StoredMatch {
         id: row.id,

@@ -102,7 +102,8 @@ async fn the_feed_does_not_undo_an_admins_correction() {
 
 #[tokio::test]
 async fn the_same_score_by_feed_and_by_admin_has_the_same_effects() {
-    let (feed_server, provider) = start_in_play().await;
+    let provider = FeedProvider::start().await;
+    let feed_server = TestServer::start().await;
     let admin_server = TestServer::start().await;
     let matchday = build_matchday(1, add_hours_to_now(-1));
     for server in [&feed_server, &admin_server] {

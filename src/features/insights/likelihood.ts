@@ -1,12 +1,5 @@
-import {
-  PLENO_GOALS,
-  PLENO_POSITION,
-  type PlenoGoals,
-  ROW_COUNT,
-  type Sign,
-  type SignProbabilities,
-  SIGNS,
-} from '@/domain/types';
+import type { MatchdayProbabilities } from '@/domain/probabilities';
+import { PLENO_GOALS, PLENO_POSITION, ROW_COUNT, type Sign, SIGNS } from '@/domain/types';
 import type { Schemas } from '@/shared/api/types';
 
 export type MatchInsight = Schemas['MatchInsight'];
@@ -15,15 +8,6 @@ export type PastMatch = Schemas['PastMatch'];
 
 /** Whole percentages that sum to 100. */
 export type SignPercentages = Record<Sign, number>;
-
-/** The probability of each goal count of one team; the four sum to 1. */
-export type GoalProbabilities = Record<PlenoGoals, number>;
-
-export interface Probabilities {
-  /** One entry for each of the 14 rows; null where the match has no percentages. */
-  rows: (SignProbabilities | null)[];
-  pleno: { home: GoalProbabilities; away: GoalProbabilities } | null;
-}
 
 export function findInsight(
   insights: MatchInsight[] | undefined,
@@ -48,7 +32,7 @@ function toProbabilities<Key extends string>(
   return probabilities;
 }
 
-export function getProbabilities(insights: MatchInsight[] | undefined): Probabilities {
+export function getProbabilities(insights: MatchInsight[] | undefined): MatchdayProbabilities {
   const rows = Array.from({ length: ROW_COUNT }, (_, index) => {
     const percentages = getPercentages(findInsight(insights, index + 1));
     return percentages && toProbabilities(percentages, SIGNS);

@@ -1,11 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import type { MatchdayProbabilities } from '@/domain/probabilities';
 import { useMatchday } from '@/features/matchday/hooks';
 import { readResponse } from '@/shared/api/client';
 import { useApi } from '@/shared/api/context';
 
-import { getProbabilities, type MatchInsight, type Probabilities } from './likelihood';
+import { getProbabilities, type MatchInsight } from './likelihood';
 
 /** The insights of a matchday, ordered by position. A match without data has no entry. */
 export function useInsights(matchdayId: string): UseQueryResult<MatchInsight[]> {
@@ -25,7 +26,7 @@ export function useInsights(matchdayId: string): UseQueryResult<MatchInsight[]> 
 }
 
 /** Every entry is null until the insights have loaded. */
-export function useProbabilities(matchdayId: string): Probabilities {
+export function useProbabilities(matchdayId: string): MatchdayProbabilities {
   const { data } = useInsights(matchdayId);
   return useMemo(() => getProbabilities(data), [data]);
 }

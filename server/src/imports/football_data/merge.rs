@@ -2,8 +2,9 @@
 
 use std::collections::btree_map::Entry;
 use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::ops::RangeInclusive;
 
-use chrono::NaiveDate;
+use chrono::{Months, NaiveDate};
 
 use super::parser::ParsedMatch;
 use super::table::CsvError;
@@ -22,6 +23,12 @@ pub struct ImportPlan {
     pub replaced_ids: Vec<i64>,
     pub unchanged_count: usize,
     pub unmatched_teams: BTreeSet<String>,
+}
+
+/// Returns the dates on which a stored match can be one of `parsed_matches`, rescheduled or not.
+pub fn get_comparison_range(parsed_matches: &[ParsedMatch]) -> Option<RangeInclusive<NaiveDate>> {
+    let dates = parsed_matches.iter().map(|parsed| parsed.data.date);
+    Some(dates.clone().min()? - Months::new(12)..=dates.max()? + Months::new(12))
 }
 
 pub fn plan_import(

@@ -76,7 +76,8 @@ async fn import_football_data(
 
     let mut transaction = store::begin_write(&state.pool).await?;
     let aliases = TeamAliases::new(&store::load_aliases(&mut *transaction).await?);
-    let stored_matches = league_store::load_matches(&mut transaction).await?;
+    let dates = merge::get_comparison_range(&parsed_matches);
+    let stored_matches = league_store::load_matches(&mut transaction, dates).await?;
     let plan =
         spawn_blocking(move || merge::plan_import(parsed_matches, &stored_matches, &aliases))
             .await

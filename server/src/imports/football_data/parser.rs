@@ -4,6 +4,7 @@ use std::cmp::Ordering;
 use std::ops::RangeInclusive;
 
 use chrono::NaiveDate;
+use unicode_normalization::UnicodeNormalization;
 
 use super::dates::{DateOrder, DateReadings, detect_date_order};
 use super::table::{CsvError, Row, read_rows};
@@ -113,7 +114,7 @@ fn parse_team(row: &Row, column: &str) -> Result<String, CsvError> {
         let cause = format!("is not a team name of up to {MAX_NAME_LENGTH} characters");
         return Err(build_cell_error(row, column, &cause));
     }
-    Ok(name)
+    Ok(name.nfc().collect())
 }
 
 fn parse_score(row: &Row) -> Result<Option<Score>, CsvError> {

@@ -54,6 +54,20 @@ impl Row {
             .ok_or_else(|| self.build_error(format!("{column} is empty")))
     }
 
+    /// False for a blank row, a total or a note. A match that was pasted into one cell counts,
+    /// so that it is reported rather than lost.
+    fn has_match_data(&self) -> bool {
+        let is_filled = |column| !matches!(self.get_cell(column), Ok(None));
+        let holds_row = |cell: &str| {
+            cell.bytes()
+                .filter(|byte| DELIMITERS.contains(byte))
+                .count()
+                >= 3
+        };
+        ["Date", "HomeTeam", "AwayTeam"].into_iter().any(is_filled)
+            || self.record.iter().any(holds_row)
+    }
+
     pub fn build_error(&self, cause: String) -> CsvError {
         CsvError {
             line_number: self.line_number,
@@ -62,7 +76,7 @@ impl Row {
     }
 }
 
-/// Returns the rows below the header. Title rows above it and blank rows are skipped, and a
+/// Returns the rows below the header. Titles, totals, notes and blank rows are skipped, and a
 /// further header, as in concatenated files, applies to the rows below it.
 pub fn read_rows(bytes: &[u8]) -> Result<Vec<Row>, CsvError> {
     let text = std::str::from_utf8(bytes).map_err(|error| CsvError {
@@ -101,7 +115,7 @@ pub fn read_rows(bytes: &[u8]) -> Result<Vec<Row>, CsvError> {
                 "the row has {} cells and the header has {column_count}",
                 record.len()
             ));
-        } else if !record.iter().all(is_empty_cell) {
+        } else {
             rows.push(Row {
                 line_number,
                 header: Rc::clone(&header),
@@ -109,12 +123,15 @@ pub fn read_rows(bytes: &[u8]) -> Result<Vec<Row>, CsvError> {
             });
         }
     }
-    match rows.last() {
-        Some(row) if row.record.len() < column_count && !text.ends_with(['\r', '\n']) => {
-            Err(row.build_error("the file ends in the middle of this row".into()))
-        }
-        _ => Ok(rows),
+    if let Some(row) = rows.last()
+        && row.record.len() < column_count
+        && row.get_cell("Date")?.is_some()
+        && !text.ends_with(['\r', '\n'])
+    {
+        return Err(row.build_error("the file ends in the middle of this row".into()));
     }
+    rows.retain(Row::has_match_data);
+    Ok(rows)
 }
 
 /// Yields each record with its line number. The csv crate's own count ignores bare carriage

@@ -52,6 +52,7 @@ fn a_file_saved_again_gives_the_same_matches() {
     let variants = [
         FILE.replace(',', ";").replace('.', ","),
         FILE.replace(',', "\t"),
+        format!("{FILE}Total,,,,2,1\r\nSource: league office"),
         FILE.replace("\r\n", "\r"),
         FILE.replace("\r\n", ",,\n\n,,,,\n"),
         FILE.replace("HomeTeam", " home team ")
@@ -130,6 +131,14 @@ fn an_error_names_the_line_and_the_cause() {
             expected
         );
     }
+}
+
+#[test]
+fn refuses_a_row_with_another_delimiter() {
+    assert_eq!(
+        get_error(&format!("{FILE}SP2;19/10/2025;Eibar;Cadiz\r\n")),
+        "line 4: Date is empty"
+    );
 }
 
 #[test]
