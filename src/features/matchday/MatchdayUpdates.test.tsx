@@ -99,17 +99,17 @@ it('refetches at once on returning to the foreground', async () => {
 
 /** Refetches with a response that was built before `change`, and arrives after it. */
 async function refetchSlowly({ api, device, setForeground }, change) {
-  let releaseResponse;
+  const releaseCallbacks = [];
   device.handleRequest = async (request) => {
     const response = await api.fetch(request);
     if (request.url.endsWith('/current'))
-      await new Promise((resolve) => (releaseResponse = resolve));
+      await new Promise((resolve) => releaseCallbacks.push(resolve));
     return response;
   };
   await setForeground(false);
   await setForeground(true);
   act(() => void change());
-  releaseResponse();
+  releaseCallbacks.forEach((releaseResponse) => releaseResponse());
   await advanceTime();
 }
 

@@ -37,10 +37,10 @@ function useLiveConnection(): void {
   useEffect(() => {
     if (!isInForeground || isOffline) return;
     const refetchCurrent = (): void =>
-      void queryClient.invalidateQueries({ queryKey: CURRENT_IDS_KEY }, { cancelRefetch: false });
+      void queryClient.invalidateQueries({ queryKey: CURRENT_IDS_KEY });
 
     return connectLive(services, {
-      onReconnect: refetchCurrent,
+      onConnect: refetchCurrent,
       onMatchday(matchday) {
         const isCurrent = queryClient
           .getQueryData<string[]>(CURRENT_IDS_KEY)

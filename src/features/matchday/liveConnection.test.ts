@@ -11,7 +11,7 @@ function connectToRefusingServer() {
         return { close() {} };
       },
     },
-    { onMatchday() {}, onReconnect() {} },
+    { onMatchday() {}, onConnect() {} },
   );
   return { attemptTimes, disconnect };
 }

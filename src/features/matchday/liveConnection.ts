@@ -23,26 +23,26 @@ export function getReconnectDelayMs(failureCount: number, random: () => number):
 
 interface LiveHandlers {
   onMatchday(matchday: Matchday): void;
-  /** Changes may have been missed while there was no connection. */
-  onReconnect(): void;
+  /** The server sends nothing on connecting, so earlier changes must be fetched. */
+  onConnect(): void;
 }
 
 /** Keeps a socket to the server open until the returned function is called. */
 export function connectLive(
   { apiUrl, openSocket }: Pick<Services, 'apiUrl' | 'openSocket'>,
-  { onMatchday, onReconnect }: LiveHandlers,
+  { onMatchday, onConnect }: LiveHandlers,
 ): Unsubscribe {
   let socket: Socket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
 
-  function connect(isReconnect: boolean): void {
+  function connect(): void {
     let openedAt = Infinity;
     socket = openSocket(`${apiUrl.replace(/^http/, 'ws')}/v1/live`, {
       onOpen() {
         openedAt = Date.now();
-        if (isReconnect) onReconnect();
+        onConnect();
       },
       onMessage(text) {
         const result = v.safeParse(messageSchema, text);
@@ -51,16 +51,13 @@ export function connectLive(
       onClose() {
         if (isStopped) return;
         if (Date.now() - openedAt >= STABLE_CONNECTION_MS) failureCount = 0;
-        reconnectTimer = setTimeout(
-          () => connect(true),
-          getReconnectDelayMs(failureCount, Math.random),
-        );
+        reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount, Math.random));
         failureCount += 1;
       },
     });
   }
 
-  connect(false);
+  connect();
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);
