@@ -18,13 +18,15 @@ impl TryFrom<String> for Timestamp {
     type Error = &'static str;
 
     fn try_from(text: String) -> Result<Self, Self::Error> {
-        let time = DateTime::parse_from_rfc3339(&text).map_err(
-            |_| "expected an RFC 3339 time with an offset, such as 2026-11-21T14:00:00+01:00",
-        )?;
+        let time = DateTime::parse_from_rfc3339(&text)
+            .map_err(
+                |_| "expected an RFC 3339 time with an offset, such as 2026-11-21T14:00:00+01:00",
+            )?
+            .to_utc();
         if !VALID_YEARS.contains(&time.year()) {
             return Err("expected a year from 1900 to 2999");
         }
-        Ok(Self(time.to_utc().trunc_subsecs(SUBSECOND_DIGITS)))
+        Ok(Self(time.trunc_subsecs(SUBSECOND_DIGITS)))
     }
 }
 
