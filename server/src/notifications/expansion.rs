@@ -2,12 +2,15 @@
 
 use sqlx::PgPool;
 
+use super::outbox::begin_with_index_scans;
+
 /// Messages inserted in one transaction. Sending starts after the first chunk, and a delete
 /// of an installation waits for one chunk at most.
 const CHUNK_SIZE: i64 = 5_000;
 
 /// Deletes the messages of stale events, except those in flight, and then the expired events.
 pub async fn delete_stale_messages(pool: &PgPool) -> sqlx::Result<()> {
+    let mut transaction = begin_with_index_scans(pool).await?;
     sqlx::query!(
         "DELETE FROM notification_messages
          WHERE ctid = ANY (ARRAY(
@@ -16,16 +19,19 @@ pub async fn delete_stale_messages(pool: &PgPool) -> sqlx::Result<()> {
                AND (lease_id IS NULL OR available_at <= now())
              FOR UPDATE SKIP LOCKED))"
     )
-    .execute(pool)
+    .execute(&mut *transaction)
     .await?;
     sqlx::query!(
-        "DELETE FROM notification_events event
-         WHERE expires_at <= now()
-           AND NOT EXISTS (SELECT FROM notification_messages WHERE event_id = event.id)"
+        "DELETE FROM notification_events
+         WHERE id IN (
+             SELECT id FROM notification_events event
+             WHERE expires_at <= now()
+               AND NOT EXISTS (SELECT FROM notification_messages WHERE event_id = event.id)
+             FOR UPDATE SKIP LOCKED)"
     )
-    .execute(pool)
+    .execute(&mut *transaction)
     .await?;
-    Ok(())
+    transaction.commit().await
 }
 
 /// Expands one chunk of the oldest available event. Returns false if there is none.
@@ -33,7 +39,7 @@ pub async fn delete_stale_messages(pool: &PgPool) -> sqlx::Result<()> {
 /// An event waits until those that it supersedes have no message left, so that a request in flight
 /// cannot deliver an old result after its correction.
 pub async fn expand_next_chunk(pool: &PgPool) -> sqlx::Result<bool> {
-    let mut transaction = pool.begin().await?;
+    let mut transaction = begin_with_index_scans(pool).await?;
     let event = sqlx::query!(
         r#"SELECT id, expansion_cursor AS "cursor!" FROM notification_events event
            WHERE expansion_cursor IS NOT NULL
@@ -82,12 +88,15 @@ pub async fn expand_next_chunk(pool: &PgPool) -> sqlx::Result<bool> {
 
 /// The age of the oldest event that is not completely sent; 0 when the outbox is empty.
 pub async fn get_outbox_age_seconds(pool: &PgPool) -> sqlx::Result<f64> {
-    sqlx::query_scalar!(
+    let mut transaction = begin_with_index_scans(pool).await?;
+    let age_seconds = sqlx::query_scalar!(
         r#"SELECT coalesce(extract(epoch FROM now() - min(created_at)), 0)::float8 AS "age!"
            FROM notification_events event
            WHERE expansion_cursor IS NOT NULL
               OR EXISTS (SELECT FROM notification_messages WHERE event_id = event.id)"#
     )
-    .fetch_one(pool)
-    .await
+    .fetch_one(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
+    Ok(age_seconds)
 }

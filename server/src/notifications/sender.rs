@@ -4,8 +4,9 @@ use std::time::Duration;
 
 use metrics::counter;
 use sqlx::PgPool;
+use uuid::Uuid;
 
-use super::outbox::{self, Event, Lease, Recipient};
+use super::outbox::{self, Event, Recipient};
 use super::relay::{Failures, Relay};
 
 const SETTLE_ATTEMPT_COUNT: u32 = 5;
@@ -14,9 +15,9 @@ const SETTLE_RETRY_DELAY: Duration = Duration::from_secs(1);
 /// Sends one batch of the oldest event that has unclaimed messages. Returns false if none has.
 pub async fn send_next_batch(pool: &PgPool, relay: &Relay) -> sqlx::Result<bool> {
     for event in outbox::list_due_events(pool).await? {
-        let (lease, recipients) = outbox::claim_messages(pool, event.id).await?;
+        let (lease_id, recipients) = outbox::claim_messages(pool, event.id).await?;
         if !recipients.is_empty() {
-            send_batch(pool, relay, &event, &lease, recipients).await?;
+            send_batch(pool, relay, &event, lease_id, recipients).await?;
             return Ok(true);
         }
     }
@@ -27,14 +28,14 @@ async fn send_batch(
     pool: &PgPool,
     relay: &Relay,
     event: &Event,
-    lease: &Lease,
+    lease_id: Uuid,
     mut recipients: Vec<Recipient>,
 ) -> sqlx::Result<()> {
     let claimed_count = recipients.len();
     recipients.retain(|recipient| recipient.is_deliverable);
     count_messages("dropped", claimed_count - recipients.len());
     if recipients.is_empty() {
-        return settle_with_retries(pool, lease, &[]).await;
+        return settle_with_retries(pool, lease_id, &[]).await;
     }
 
     let failures = relay
@@ -66,7 +67,7 @@ async fn send_batch(
             .saturating_sub(retry_ids.len() + failures.dead.len()),
     );
 
-    settle_with_retries(pool, lease, &retry_ids).await?;
+    settle_with_retries(pool, lease_id, &retry_ids).await?;
     for recipient in failures.dead {
         outbox::delete_dead_installation(pool, recipient).await?;
     }
@@ -74,14 +75,17 @@ async fn send_batch(
 }
 
 /// An unsettled lease repeats its messages when it ends, so a busy pool must not cause one.
-async fn settle_with_retries(pool: &PgPool, lease: &Lease, retry_ids: &[i64]) -> sqlx::Result<()> {
+async fn settle_with_retries(pool: &PgPool, lease_id: Uuid, retry_ids: &[i64]) -> sqlx::Result<()> {
     for _ in 1..SETTLE_ATTEMPT_COUNT {
-        if outbox::settle_lease(pool, lease, retry_ids).await.is_ok() {
+        if outbox::settle_lease(pool, lease_id, retry_ids)
+            .await
+            .is_ok()
+        {
             return Ok(());
         }
         tokio::time::sleep(SETTLE_RETRY_DELAY).await;
     }
-    outbox::settle_lease(pool, lease, retry_ids).await
+    outbox::settle_lease(pool, lease_id, retry_ids).await
 }
 
 fn count_messages(outcome: &'static str, message_count: usize) {
