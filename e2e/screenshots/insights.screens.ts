@@ -1,6 +1,6 @@
 import { buildLeagueCsv } from '../../dev/sample-data/league';
 import { unwrapData } from '../../dev/stack/adminClient';
-import { publishOpenMatchday } from '../support/matchdays';
+import { publishLiveMatchday, publishOpenMatchday } from '../support/matchdays';
 import { expect, test } from '../support/screenshotTest';
 
 async function openMatch(app, { matches }, position) {
@@ -45,20 +45,28 @@ test('match info with full, partial and no data', async ({ app, admin, capture }
   await capture('match-info-offline');
 });
 
+test('match info in play', async ({ app, admin, capture }) => {
+  const matchday = await publishLiveMatchday(admin);
+  await admin.importFile('football-data', buildLeagueCsv([matchday]));
+  await app.startOnboarded();
+  await openMatch(app, matchday, 9);
+  await expect(app.getText(app.t('insights:headToHead.title'))).toBeVisible();
+  await capture('match-info-live');
+});
+
 test('match info loading and failing', async ({ app, admin, capture }) => {
   const matchday = await publishOpenMatchday(admin);
   const insightsPath = `/v1/matchdays/${matchday.id}/insights`;
 
-  const stopHanging = await app.interceptRequests('hang', insightsPath);
-  await app.startOnboarded();
-  await openMatch(app, matchday, 1);
-  await expect(app.page.getByRole('progressbar')).toBeVisible();
-  await capture('match-info-loading');
-  await stopHanging();
-
   await app.interceptRequests('fail', insightsPath);
-  await app.start();
+  await app.startOnboarded();
   await openMatch(app, matchday, 1);
   await expect(app.getText(app.t('insights:loadFailure'))).toBeVisible();
   await capture('match-info-error');
+
+  await app.interceptRequests('hang', insightsPath);
+  await app.start();
+  await openMatch(app, matchday, 1);
+  await expect(app.page.getByRole('progressbar')).toBeVisible();
+  await capture('match-info-loading');
 });

@@ -134,11 +134,23 @@ test("shows the likelihood of each team's goals for match 15", async () => {
   expect(screen.getByLabelText(/, no goals: 36%$/)).toBeOnTheScreen();
 });
 
+test('shows the score and the state of a match in play', async () => {
+  const { api, device } = setUpInsights();
+  jest.setSystemTime(CLOSING_TIME);
+  api.admin.setResult(MATCHDAY_ID, 1, { state: 'halftime', homeGoals: 2, awayGoals: 1 });
+  await launchApp(device);
+
+  await openMatch();
+
+  expect(screen.getByText('2–1')).toBeOnTheScreen();
+  expect(screen.getByText('Half-time')).toBeOnTheScreen();
+});
+
 test('says which parts are missing', async () => {
   await showInsight({ ...NO_PERCENTAGES, awayForm: '' });
 
   expect(screen.getByText('No percentages for this match yet.')).toBeOnTheScreen();
-  expect(screen.getByText(/^No recent league results for /)).toBeOnTheScreen();
+  expect(screen.getByText(/^No recent league results on record for /)).toBeOnTheScreen();
   expect(screen.getByText('No earlier league meetings on record.')).toBeOnTheScreen();
 });
 

@@ -56,7 +56,7 @@ export function MatchInfoScreen({
   route,
 }: StaticScreenProps<{ matchdayId: string; position: number }>): ReactElement {
   const { matchdayId, position } = route.params;
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'common']);
   const { formatLongDate, formatTime } = useFormatters();
   const match = useMatchday(matchdayId)?.matches[position - 1];
   const matchdayState = useMatchdayLoadState(matchdayId);
@@ -66,7 +66,7 @@ export function MatchInfoScreen({
   return (
     <Screen>
       <StackHeader
-        title={position === PLENO_POSITION ? t('plenoTitle') : t('title', { position })}
+        title={position === PLENO_POSITION ? t('common:pleno') : t('title', { position })}
         subtitle={kickoff ? `${formatLongDate(kickoff)} · ${formatTime(kickoff)}` : undefined}
       />
       <ScreenContent onRefresh={refreshAll}>

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMatchText } from '@/features/matchday/useMatchText';
 import type { Match } from '@/shared/api/types';
 import { HeroCard } from '@/shared/components/ui/Card';
 import { TeamBadge } from '@/shared/components/ui/TeamBadge';
-import { Text } from '@/shared/components/ui/Text';
+import { CELL_FONT_SCALE, Text } from '@/shared/components/ui/Text';
+import { useIsCompact } from '@/shared/styles/useIsCompact';
 
 import type { MatchInsight } from './likelihood';
 
@@ -26,6 +28,7 @@ interface TeamColumnProps {
 
 function TeamColumn({ side, match, insight }: TeamColumnProps): ReactElement {
   const { t } = useTranslation('insights');
+  const isCompact = useIsCompact();
   const team = match[`${side}Team`];
   const position = insight?.[`${side}Position`] ?? null;
   const points = insight?.[`${side}Points`] ?? 0;
@@ -33,7 +36,12 @@ function TeamColumn({ side, match, insight }: TeamColumnProps): ReactElement {
   return (
     <View accessible className="flex-1 items-center">
       <TeamBadge team={team} size={BADGE_SIZE} />
-      <Text weight="bold" className="mt-2 max-w-full text-center" maxFontSizeMultiplier={1.3}>
+      <Text
+        size={isCompact ? 'sm' : 'base'}
+        weight="bold"
+        className="mt-2 max-w-full text-center"
+        maxFontSizeMultiplier={1.3}
+      >
         {team}
       </Text>
       {position !== null && (
@@ -51,16 +59,44 @@ function TeamColumn({ side, match, insight }: TeamColumnProps): ReactElement {
   );
 }
 
-export function MatchupCard({ match, insight }: Omit<TeamColumnProps, 'side'>): ReactElement {
+/** Lies between the badges, outside the columns' layout, so that each name gets half the card. */
+function MatchScore({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation('insights');
+  const { state } = useMatchText(match);
+  const hasScore = match.homeGoals !== null;
+  const isInPlay = match.state === 'live' || match.state === 'halftime';
   return (
-    <HeroCard className="flex-row">
-      <TeamColumn side="home" match={match} insight={insight} />
-      <View aria-hidden className="justify-center" style={{ height: BADGE_SIZE }}>
-        <Text size="lg" weight="bold" tone="muted">
-          {t('versus')}
+    <View
+      className="absolute inset-x-0 top-4 items-center justify-center"
+      style={{ height: BADGE_SIZE }}
+    >
+      <Text
+        size={hasScore ? '2xl' : 'lg'}
+        weight="heavy"
+        tone={hasScore ? 'default' : 'muted'}
+        isTabular
+        maxFontSizeMultiplier={CELL_FONT_SCALE}
+      >
+        {hasScore ? `${match.homeGoals}–${match.awayGoals}` : t('versus')}
+      </Text>
+      {match.state !== 'scheduled' && (
+        <Text
+          size="xs"
+          tone={isInPlay ? 'primary' : 'muted'}
+          maxFontSizeMultiplier={CELL_FONT_SCALE}
+        >
+          {state}
         </Text>
-      </View>
+      )}
+    </View>
+  );
+}
+
+export function MatchupCard({ match, insight }: Omit<TeamColumnProps, 'side'>): ReactElement {
+  return (
+    <HeroCard className="flex-row gap-2 px-2">
+      <TeamColumn side="home" match={match} insight={insight} />
+      <MatchScore match={match} />
       <TeamColumn side="away" match={match} insight={insight} />
     </HeroCard>
   );

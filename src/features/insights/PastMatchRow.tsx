@@ -14,7 +14,7 @@ export function PastMatchRow({ pastMatch, formatDate }: PastMatchRowProps): Reac
   const { date, homeTeam, awayTeam, homeGoals, awayGoals } = pastMatch;
   return (
     <View accessible className="min-h-11 flex-row items-center gap-2 py-1.5 pl-4 pr-3">
-      <Text size="xs" tone="muted" className="w-16" maxFontSizeMultiplier={CELL_FONT_SCALE}>
+      <Text size="xs" tone="muted" className="min-w-16" maxFontSizeMultiplier={CELL_FONT_SCALE}>
         {/* A date with a time and no offset is local, so it keeps its day in every time zone. */}
         {formatDate(`${date}T12:00:00`)}
       </Text>

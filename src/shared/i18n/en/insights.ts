@@ -1,6 +1,5 @@
 export const insights = {
   title: 'Match {{position}}',
-  plenoTitle: 'Match 15 · Pleno al 15',
   versus: 'vs',
   percentage: '{{value}}%',
   points_one: '{{count}} pt',
@@ -37,18 +36,18 @@ export const insights = {
     label: '{{team}}, oldest result first: {{outcomes}}',
     letters: { W: 'W', D: 'D', L: 'L' },
     outcomes: { W: 'won', D: 'drew', L: 'lost' },
-    missing: 'No recent league results for {{team}}.',
-    missingForBoth: 'No recent league results for these teams.',
+    missing: 'No recent league results on record for {{team}}.',
+    missingForBoth: 'No recent league results on record.',
   },
   headToHead: {
     title: 'Head-to-head',
     missing: 'No earlier league meetings on record.',
   },
-  disclaimer: 'League matches played before this one. Any result can happen.',
+  disclaimer: 'Percentages are estimates: any result can happen.',
   empty: {
     title: 'No figures for this match',
     message:
-      "Form and percentages cover the men's first and second divisions. Other matches have them only now and then.",
+      "Quince has form and percentages for matches between teams of the men's first and second divisions.",
   },
   loadFailure: "Couldn't load match info",
 };

@@ -2,7 +2,6 @@ import type { insights as english } from '../en/insights';
 
 export const insights: typeof english = {
   title: 'Partido {{position}}',
-  plenoTitle: 'Partido 15 · Pleno al 15',
   versus: 'vs',
   percentage: '{{value}}%',
   points_one: '{{count}} pto.',
@@ -19,7 +18,7 @@ export const insights: typeof english = {
     model: 'resultados anteriores',
     staff: 'la redacción de Quince',
     list: '{{others}} y {{last}}',
-    caption: 'Porcentajes según {{sources}} · actualizados: {{time}}',
+    caption: 'Porcentajes según {{sources}} · {{time}}',
   },
   likelihood: {
     title: 'Probabilidad',
@@ -39,18 +38,18 @@ export const insights: typeof english = {
     label: '{{team}}, del más antiguo al más reciente: {{outcomes}}',
     letters: { W: 'G', D: 'E', L: 'P' },
     outcomes: { W: 'ganado', D: 'empatado', L: 'perdido' },
-    missing: 'Sin resultados de liga recientes de {{team}}.',
-    missingForBoth: 'Sin resultados de liga recientes de estos equipos.',
+    missing: 'No constan resultados de liga recientes de {{team}}.',
+    missingForBoth: 'No constan resultados de liga recientes.',
   },
   headToHead: {
     title: 'Cara a cara',
     missing: 'No constan enfrentamientos anteriores en liga.',
   },
-  disclaimer: 'Partidos de liga anteriores a este. Puede darse cualquier resultado.',
+  disclaimer: 'Los porcentajes son estimaciones: puede darse cualquier resultado.',
   empty: {
     title: 'Sin datos de este partido',
     message:
-      'Las rachas y los porcentajes cubren la Primera y la Segunda División masculinas. Los demás partidos solo los tienen a veces.',
+      'Quince ofrece rachas y porcentajes de los partidos entre equipos de Primera y Segunda División masculinas.',
   },
   loadFailure: 'No se ha podido cargar la información del partido',
 };
