@@ -31,6 +31,15 @@ test('doubles the retry delay up to five minutes', async () => {
   expect(delays).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
 });
 
+test('a requested sync starts the backoff again', async () => {
+  const { scheduler, attemptSeconds } = startFailingScheduler();
+  await jest.advanceTimersByTimeAsync(20_000);
+  await scheduler.run();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(attemptSeconds).toEqual([0, 2, 6, 14, 20, 22]);
+});
+
 test("waits for the server's Retry-After", async () => {
   const { attemptSeconds } = startFailingScheduler(new ApiError(429, 'rate_limited', 90));
   await jest.advanceTimersByTimeAsync(100_000);

@@ -29,9 +29,9 @@ export class SyncScheduler {
 
   /** Resolves when a sync that started after this call has ended. Never rejects: see `store`. */
   run(): Promise<void> {
-    this.isRunRequested = true;
-    this.activeRun ??= this.runWhileRequested();
-    return this.activeRun;
+    // Otherwise a few saves in a tunnel would put the next retry minutes away.
+    this.failureCount = 0;
+    return this.requestRun();
   }
 
   resume(): void {
@@ -43,6 +43,12 @@ export class SyncScheduler {
   pause(): void {
     this.isPaused = true;
     clearTimeout(this.retryTimer);
+  }
+
+  private requestRun(): Promise<void> {
+    this.isRunRequested = true;
+    this.activeRun ??= this.runWhileRequested();
+    return this.activeRun;
   }
 
   private async runWhileRequested(): Promise<void> {
@@ -66,7 +72,7 @@ export class SyncScheduler {
       this.failureCount += 1;
       if (!this.isPaused) {
         const delayMs = getRetryDelayMs(this.failureCount, error);
-        this.retryTimer = setTimeout(() => void this.run(), delayMs);
+        this.retryTimer = setTimeout(() => void this.requestRun(), delayMs);
       }
       return error instanceof ApiError && error.code === 'network' ? 'offline' : 'failed';
     }

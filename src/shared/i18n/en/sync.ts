@@ -2,7 +2,7 @@ export const sync = {
   state: { pending: 'Pending', synced: 'Synced', rejected: 'Rejected' },
   waiting: {
     title: 'Saved on this phone',
-    offline: "It will upload to your account when you're back online.",
+    offline: "It will upload when you're back online.",
     failed: "It couldn't upload to your account yet. We'll keep trying.",
   },
   copy: {

@@ -4,7 +4,7 @@ export const sync: typeof english = {
   state: { pending: 'Pendiente', synced: 'Sincronizado', rejected: 'Rechazado' },
   waiting: {
     title: 'Guardado en este móvil',
-    offline: 'Se subirá a tu cuenta cuando vuelvas a tener conexión.',
+    offline: 'Se subirá cuando haya conexión.',
     failed: 'Aún no se ha podido subir a tu cuenta. Seguiremos intentándolo.',
   },
   copy: {
