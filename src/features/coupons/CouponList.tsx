@@ -11,7 +11,7 @@ import { MatchdayStatusChip } from '@/features/matchday/MatchdayStatusChip';
 import { useSync } from '@/features/sync/useSync';
 import { Banner } from '@/shared/components/feedback/Banner';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { Skeleton, SkeletonBlock } from '@/shared/components/feedback/Skeleton';
+import { Skeleton, SkeletonRows } from '@/shared/components/feedback/Skeleton';
 import { ScreenContent } from '@/shared/components/layout/ScreenContent';
 import { ScreenList } from '@/shared/components/layout/ScreenList';
 import { SectionTitle } from '@/shared/components/layout/Section';
@@ -86,9 +86,9 @@ export function CouponList({
       <ScreenContent onRefresh={refresh}>
         {status === 'loading' && (
           <Skeleton>
-            <SkeletonBlock className="h-28 rounded-card" />
-            <SkeletonBlock className="h-28 rounded-card" />
-            <SkeletonBlock className="h-28 rounded-card" />
+            <SkeletonRows count={2} />
+            <SkeletonRows count={2} />
+            <SkeletonRows count={2} />
           </Skeleton>
         )}
         {status === 'error' && <ReadFailure onRetry={retry} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MatchRow, MatchState, SignBox } from '@/features/matchday/MatchRow';
+import { MatchRow, SignBox } from '@/features/matchday/MatchRow';
 import { getResultText } from '@/features/matchday/useMatchText';
 import type { Match } from '@/shared/api/types';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -30,10 +30,10 @@ export function PickRow({ matchdayId, match, pick, state }: PickRowProps): React
     <MatchRow
       matchdayId={matchdayId}
       match={match}
+      hasState
       description={description.filter(Boolean).join(', ')}
       className={className}
     >
-      <MatchState match={match} />
       <SignBox text={pick} state={state === 'live' ? 'idle' : state} />
       <Icon name={icon} tone={tone} />
     </MatchRow>

@@ -10,6 +10,7 @@ import { Banner } from '@/shared/components/feedback/Banner';
 import { Footer } from '@/shared/components/layout/Footer';
 import { Button } from '@/shared/components/ui/Button';
 import { Text } from '@/shared/components/ui/Text';
+import { useIsCompact } from '@/shared/styles/useIsCompact';
 
 import { BetLimitNotice } from './BetLimitNotice';
 import { ChanceRow } from './ChanceRow';
@@ -22,6 +23,7 @@ const MAX_LISTED_ROWS = 4;
 function DraftSummary({ draft, matchday }: { draft: Draft; matchday: Matchday }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const costText = useCostText(countDraftBets(draft), matchday);
+  const isCompact = useIsCompact();
   const { doubleCount, tripleCount } = countPickShape(draft.picks);
   const isReduced = countReducedDraftBets(draft) !== null;
   const shapeText = [
@@ -35,7 +37,7 @@ function DraftSummary({ draft, matchday }: { draft: Draft; matchday: Matchday })
 
   return (
     <View aria-live="polite" className="flex-1">
-      <Text size="xl" weight="heavy" maxFontSizeMultiplier={1.2}>
+      <Text size={isCompact ? 'base' : 'xl'} weight="heavy" maxFontSizeMultiplier={1.2}>
         {costText}
       </Text>
       <Text size="xs" tone="muted" maxFontSizeMultiplier={1.3}>
@@ -65,7 +67,7 @@ export function EditorFooter({
   const draft = useEditorValue((state) => state.draft);
   const showsEmptyRows = useEditorValue((state) => state.showsEmptyRows);
   const { saveDraft, isSaving, hasFailed } = useSaveDraft(matchday, onIncomplete);
-  const emptyPositions = showsEmptyRows ? listEmptyPositions(draft) : [];
+  const emptyPositions = showsEmptyRows && !isClosed ? listEmptyPositions(draft) : [];
 
   return (
     <Footer>

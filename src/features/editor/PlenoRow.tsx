@@ -30,7 +30,7 @@ export function PlenoRow({ match, insight, isDisabled }: EditorRowProps): ReactE
   }
 
   return (
-    <RowFrame error={isHighlighted ? t('pickGoals') : null}>
+    <RowFrame error={isHighlighted && !isDisabled ? t('pickGoals') : null}>
       <View className="flex-row items-center gap-2">
         <MatchInfoLink match={match} />
         <Chip tone="primary" label={t('common:pleno')} />

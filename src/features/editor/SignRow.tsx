@@ -39,7 +39,9 @@ export function SignRow({ match, insight, isDisabled }: EditorRowProps): ReactEl
   }
 
   return (
-    <RowFrame error={isHighlighted ? t('pickSign', { position: match.position }) : null}>
+    <RowFrame
+      error={isHighlighted && !isDisabled ? t('pickSign', { position: match.position }) : null}
+    >
       <View className={`flex-row items-center ${isCompact ? 'gap-1' : 'gap-1.5'}`}>
         <MatchInfoLink match={match} />
         {SIGNS.map((sign) => (

@@ -9,7 +9,7 @@ import { hasClosed } from '@/features/matchday/matchdayStatus';
 import type { Matchday } from '@/shared/api/types';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { LoadFailure, StaleDataBanner } from '@/shared/components/feedback/LoadState';
-import { Skeleton, SkeletonBlock } from '@/shared/components/feedback/Skeleton';
+import { Skeleton, SkeletonRows } from '@/shared/components/feedback/Skeleton';
 import { ScreenContent } from '@/shared/components/layout/ScreenContent';
 import { ScreenList } from '@/shared/components/layout/ScreenList';
 import { Button } from '@/shared/components/ui/Button';
@@ -21,7 +21,7 @@ function CardSkeleton({ count }: { count: number }): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: count }, (_, index) => (
-        <SkeletonBlock key={index} className="h-72 rounded-card" />
+        <SkeletonRows key={index} count={4} />
       ))}
     </Skeleton>
   );

@@ -79,6 +79,8 @@ function HomeContent({ selectedId }: SelectionProps): ReactElement {
   const query = useCurrentIdsQuery();
   const matchdays = useCurrentMatchdays();
 
+  // An empty list that could not be refreshed says nothing about what is published now.
+  if (query.isError && !matchdays?.length) return <LoadFailure query={query} />;
   if (matchdays) {
     return (
       <>
@@ -87,7 +89,6 @@ function HomeContent({ selectedId }: SelectionProps): ReactElement {
       </>
     );
   }
-  if (query.isError) return <LoadFailure query={query} />;
   return (
     <Skeleton>
       <SkeletonBlock className="h-14 rounded-card" />

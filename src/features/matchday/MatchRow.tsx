@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Match } from '@/shared/api/types';
 import { SIGN_CELL_STYLES, type SignCellState } from '@/shared/components/ui/SignStrip';
 import { CELL_FONT_SCALE, Text } from '@/shared/components/ui/Text';
+import { useIsCompact } from '@/shared/styles/useIsCompact';
 
 import { isMatchInPlay } from './matchdayStatus';
 import { MatchTeams } from './MatchTeams';
@@ -15,6 +16,7 @@ interface MatchRowProps extends PropsWithChildren {
   matchdayId: string;
   match: Match;
   hasBadges?: boolean;
+  hasState?: boolean;
   /** What the children show, added to the row's label for screen readers. */
   description?: string | null;
   className?: string;
@@ -25,6 +27,7 @@ export function MatchRow({
   matchdayId,
   match,
   hasBadges,
+  hasState = false,
   description,
   className = '',
   children,
@@ -32,6 +35,7 @@ export function MatchRow({
   const { t } = useTranslation('matchday');
   const navigation = useNavigation();
   const { summary } = useMatchText(match);
+  const isCompact = useIsCompact();
   return (
     <Pressable
       role="button"
@@ -40,18 +44,23 @@ export function MatchRow({
       onPress={() => navigation.navigate('MatchInfo', { matchdayId, position: match.position })}
       className={`min-h-14 flex-row items-center gap-2 px-3 py-2.5 active:opacity-60 ${className}`}
     >
-      <MatchTeams match={match} hasBadges={hasBadges} hasGoals />
+      <MatchTeams match={match} hasBadges={hasBadges} hasGoals>
+        {hasState && isCompact && (
+          <MatchState match={match} className="flex-row flex-wrap gap-x-2" />
+        )}
+      </MatchTeams>
+      {hasState && !isCompact && <MatchState match={match} className="w-[72px]" />}
       {children}
     </Pressable>
   );
 }
 
-export function MatchState({ match }: { match: Match }): ReactElement {
+function MatchState({ match, className }: { match: Match; className: string }): ReactElement {
   const { state, detail } = useMatchText(match);
   const isUnplayed = match.state === 'void' || match.state === 'postponed';
   const idleTone = isUnplayed ? 'warning' : 'muted';
   return (
-    <View className="w-[72px]">
+    <View className={className}>
       <Text
         size="xs"
         tone={isMatchInPlay(match) ? 'primary' : idleTone}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Match } from '@/shared/api/types';
@@ -23,14 +23,19 @@ export function MatchPosition({ position }: { position: number }): ReactElement 
   );
 }
 
-interface MatchTeamsProps {
+interface MatchTeamsProps extends PropsWithChildren {
   match: Match;
   hasBadges?: boolean;
   hasGoals?: boolean;
 }
 
-/** The position, then the home team above the away team. */
-export function MatchTeams({ match, hasBadges, hasGoals }: MatchTeamsProps): ReactElement {
+/** The position, then the home team above the away team, then the children. */
+export function MatchTeams({
+  match,
+  hasBadges,
+  hasGoals,
+  children,
+}: MatchTeamsProps): ReactElement {
   const sides = [
     { team: match.homeTeam, goalCount: match.homeGoals },
     { team: match.awayTeam, goalCount: match.awayGoals },
@@ -45,6 +50,7 @@ export function MatchTeams({ match, hasBadges, hasGoals }: MatchTeamsProps): Rea
             <Text
               size="sm"
               weight={index === 0 || hasBadges ? 'semibold' : 'regular'}
+              numberOfLines={2}
               className="flex-1"
             >
               {team}
@@ -54,6 +60,7 @@ export function MatchTeams({ match, hasBadges, hasGoals }: MatchTeamsProps): Rea
             )}
           </View>
         ))}
+        {children}
       </View>
     </View>
   );

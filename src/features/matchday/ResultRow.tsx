@@ -4,7 +4,7 @@ import type { Match } from '@/shared/api/types';
 import { useIsCompact } from '@/shared/styles/useIsCompact';
 
 import { isMatchInPlay } from './matchdayStatus';
-import { MatchRow, MatchState, SignBox } from './MatchRow';
+import { MatchRow, SignBox } from './MatchRow';
 import { getResultText } from './useMatchText';
 
 /** A match of a closed matchday: its score, its state and its sign. */
@@ -18,8 +18,13 @@ export function ResultRow({
   const isCompact = useIsCompact();
   const resultText = getResultText(match);
   return (
-    <MatchRow matchdayId={matchdayId} match={match} hasBadges={!isCompact} description={resultText}>
-      <MatchState match={match} />
+    <MatchRow
+      matchdayId={matchdayId}
+      match={match}
+      hasBadges={!isCompact}
+      hasState
+      description={resultText}
+    >
       <SignBox text={resultText} state={isMatchInPlay(match) ? 'live' : 'idle'} />
     </MatchRow>
   );

@@ -10,6 +10,7 @@ import { Logo } from '@/shared/components/ui/Logo';
 import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
 import { Text } from '@/shared/components/ui/Text';
+import { useIsCompact } from '@/shared/styles/useIsCompact';
 import { useUpdateSettings } from '@/state/settings';
 
 import { EXAMPLE_SIGNS, EXAMPLE_STATES } from './TutorialIllustrations';
@@ -17,21 +18,26 @@ import { EXAMPLE_SIGNS, EXAMPLE_STATES } from './TutorialIllustrations';
 export function AgeGateScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   const updateSettings = useUpdateSettings();
+  const isCompact = useIsCompact();
 
   return (
     <Screen>
       <ScreenContent>
-        <View className="grow justify-center gap-6 py-6">
+        <View className="grow justify-center gap-6 py-3">
           <View className="items-center gap-3">
-            <Logo size={80} />
+            <Logo size={isCompact ? 56 : 80} />
             <Text role="heading" size="3xl" weight="heavy">
               {t('common:appName')}
             </Text>
-            <Text tone="muted" className="max-w-72 text-center">
-              {t('tagline')}
-            </Text>
           </View>
-          <SignStrip signs={EXAMPLE_SIGNS} states={EXAMPLE_STATES} />
+          {!isCompact && (
+            <>
+              <Text tone="muted" className="-mt-3 max-w-72 self-center text-center">
+                {t('tagline')}
+              </Text>
+              <SignStrip signs={EXAMPLE_SIGNS} states={EXAMPLE_STATES} />
+            </>
+          )}
         </View>
         <HeroCard isHighlighted className="gap-2 pt-6">
           <Text role="heading" size="xl" weight="bold" className="text-center">

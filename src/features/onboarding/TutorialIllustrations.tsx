@@ -21,7 +21,7 @@ interface ExampleRowProps {
 
 function ExampleRow({ teams, options = SIGNS, selection }: ExampleRowProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-1 p-2.5">
+    <View className="flex-row items-center gap-1 px-2.5 py-2">
       <View className="flex-1">
         {teams.map((team) => (
           <Text key={team} size="sm" weight="medium" numberOfLines={1} allowFontScaling={false}>
@@ -54,7 +54,7 @@ function MultiplesIllustration(): ReactElement {
     <>
       <RowCard>
         <ExampleRow teams={['Getafe', 'Osasuna']} selection="X2" />
-        <ExampleRow teams={['Celta', 'Real Sociedad']} selection="1X2" />
+        <ExampleRow teams={['Celta', 'Mallorca']} selection="1X2" />
       </RowCard>
       <Text size="2xl" weight="heavy" className="text-center">
         {'2 × 3 = '}

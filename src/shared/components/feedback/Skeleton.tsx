@@ -19,7 +19,7 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
 
 /** `className` gives the height and the radius of the card that it stands for. */
 export function SkeletonBlock({ className }: { className: string }): ReactElement {
-  return <View className={`bg-surface ${className}`} />;
+  return <View className={`border border-elevated bg-surface ${className}`} />;
 }
 
 export function SkeletonRows({ count }: { count: number }): ReactElement {

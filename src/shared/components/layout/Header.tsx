@@ -8,6 +8,9 @@ import { Text } from '../ui/Text';
 
 const HEADER_CLASSES = 'min-h-16 flex-row items-center gap-2 px-4 py-2';
 
+/** Lets "Matchday 23 · 12 bets" wrap only between its parts. */
+const keepPartsWhole = (text: string): string => text.replace(/([^·]) /g, '$1\u00a0');
+
 interface StackHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
@@ -26,7 +29,7 @@ export function StackHeader({ title, subtitle, children }: StackHeaderProps): Re
         </Text>
         {subtitle ? (
           <Text size="xs" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {subtitle}
+            {keepPartsWhole(subtitle)}
           </Text>
         ) : null}
       </View>

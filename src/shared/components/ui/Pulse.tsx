@@ -17,7 +17,7 @@ export function Pulse({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (isMotionReduced) return;
-    opacity.set(withRepeat(withTiming(0.4, { duration: HALF_PERIOD_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: HALF_PERIOD_MS }), -1, true));
     return () => cancelAnimation(opacity);
   }, [opacity, isMotionReduced]);
 
