@@ -51,5 +51,5 @@ export const insights: typeof english = {
     message:
       'Quince ofrece rachas y porcentajes de los partidos entre equipos de Primera y Segunda División masculinas.',
   },
-  loadFailure: 'No se ha podido cargar la información del partido',
+  loadFailure: 'No se han podido cargar los datos',
 };
