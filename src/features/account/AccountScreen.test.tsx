@@ -77,6 +77,14 @@ describe('signed in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
 
+  test('My coupons says why the coupons are hidden after the server ended the session', async () => {
+    api.accounts.revokeSessions(EMAIL);
+    await press('Up to date');
+    await openTab('My coupons');
+
+    expect(screen.getByText("You've been signed out")).toBeVisible();
+  });
+
   test('deleting the account asks first', async () => {
     await press('Delete account');
     expect(device.requests).not.toContain('DELETE /v1/account');
@@ -84,6 +92,20 @@ describe('signed in', () => {
     await press('Delete account and coupons');
     expect(screen.getByText('Account deleted')).toBeVisible();
     expect(screen.getByText('Guest')).toBeVisible();
+  });
+
+  test('deleting the account removes its drafts', async () => {
+    const readDrafts = () =>
+      JSON.parse(device.services.storage.values.get('quince:v1:drafts')).state.drafts;
+    await press('New coupon');
+    await press('Random fill');
+    await restartApp(device);
+    expect(readDrafts()).toHaveLength(1);
+
+    await openTab('Account');
+    await press('Delete account');
+    await press('Delete account and coupons');
+    expect(readDrafts()).toEqual([]);
   });
 
   test('a failed deletion is reported and keeps the account', async () => {

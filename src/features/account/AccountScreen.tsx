@@ -72,7 +72,7 @@ export function AccountScreen(): ReactElement {
           <Section title={t('sections.account')}>
             <RowCard>
               <SignOutRow />
-              <DeleteAccountRow email={account.email} />
+              <DeleteAccountRow account={account} />
             </RowCard>
           </Section>
         )}

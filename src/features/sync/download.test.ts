@@ -64,3 +64,17 @@ test('a launch with nothing to sync reads no coupon', async () => {
 
   expect(multiGet).not.toHaveBeenCalled();
 });
+
+test('a truncated copy of a synced coupon is downloaded again', async () => {
+  const phone = await createSignedInPhone(backend);
+  const { values } = phone.device.services.storage;
+  values.set(
+    [...values.keys()].find((key) => key.endsWith(':synced')),
+    '{"content":',
+  );
+  await phone.restart();
+  expect(await phone.listCoupons()).toHaveLength(COUPON_COUNT - 1);
+
+  await phone.sync();
+  expect(await phone.listCoupons()).toHaveLength(COUPON_COUNT);
+});

@@ -1,5 +1,6 @@
 import { readCheckpoint } from './checkpoint';
 import { downloadCoupons } from './download';
+import { repairUnreadableCoupons } from './repair';
 import type { SyncContext } from './syncContext';
 import { isEpochChange, uploadChanges } from './upload';
 
@@ -14,4 +15,5 @@ export async function syncAccount(context: SyncContext): Promise<void> {
   }
   const syncEpoch = await downloadCoupons(context, checkpoint);
   await uploadChanges(context, syncEpoch);
+  await repairUnreadableCoupons(context);
 }
