@@ -2,10 +2,9 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMatchday, useMatchdayLoadState } from '@/features/matchday/hooks';
+import { ReadFailure } from '@/features/coupons/ReadFailure';
+import { useIsMatchdayOpen, useMatchday, useMatchdayLoadState } from '@/features/matchday/hooks';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
-import { getMatchdayStatus, hasClosed } from '@/features/matchday/matchdayStatus';
-import { CouponReadFailure } from '@/features/tools/CouponReadFailure';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { LoadFailure } from '@/shared/components/feedback/LoadState';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '@/shared/components/feedback/Skeleton';
@@ -13,7 +12,6 @@ import { StackHeader } from '@/shared/components/layout/Header';
 import { Screen } from '@/shared/components/layout/Screen';
 import { ScreenContent } from '@/shared/components/layout/ScreenContent';
 import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
-import { useClockValue } from '@/shared/time/context';
 import { useCoupons } from '@/state/coupons';
 
 import { HandoffTickets } from './HandoffTickets';
@@ -22,29 +20,24 @@ import { useSetBought } from './useSetBought';
 type HandoffParams = { matchdayId: string; couponIds: string[] };
 
 function HandoffContent({ matchdayId, couponIds }: HandoffParams): ReactElement {
-  const { t } = useTranslation(['handoff', 'common', 'tools']);
+  const { t } = useTranslation('handoff');
   const navigation = useNavigation();
   const matchday = useMatchday(matchdayId);
   const loadState = useMatchdayLoadState(matchdayId);
   const { status, coupons, retry } = useCoupons([matchdayId]);
-  const isClosed = useClockValue((now) => matchday && hasClosed(getMatchdayStatus(matchday, now)));
+  const isOpen = useIsMatchdayOpen(matchdayId);
   const setBought = useSetBought();
 
-  const selection = coupons
-    .map((coupon, index) => ({
-      coupon,
-      title: coupon.name ?? t('tools:import.couponTitle', { number: index + 1 }),
-    }))
-    .filter(({ coupon }) => couponIds.includes(coupon.id));
-  const unboughtCoupons = selection.flatMap(({ coupon }) => (coupon.boughtAt ? [] : [coupon]));
+  const selection = coupons.filter(({ id }) => couponIds.includes(id));
+  const unboughtCoupons = selection.filter(({ boughtAt }) => boughtAt === null);
   const markBought = (): void => void setBought(unboughtCoupons, true);
 
-  if (matchday && !isClosed && unboughtCoupons.length > 0) {
-    return <HandoffTickets matchday={matchday} selection={selection} onMarkBought={markBought} />;
+  if (matchday && isOpen && unboughtCoupons.length > 0) {
+    return <HandoffTickets matchday={matchday} coupons={selection} onMarkBought={markBought} />;
   }
 
   const renderNotice = (): ReactElement => {
-    if (status === 'error') return <CouponReadFailure onRetry={retry} />;
+    if (status === 'error') return <ReadFailure onRetry={retry} />;
     if (!matchday && loadState.isError) return <LoadFailure query={loadState} />;
     if (!matchday || status === 'loading') {
       return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MIN_TICKET_BET_COUNT, type OperatorTicket } from '@/domain/operatorTickets';
 import { countBets } from '@/domain/picks';
-import { useFormatBetTotal } from '@/features/tools/useFormatBetTotal';
+import { useCostText, useCouponTitle } from '@/features/coupons/couponText';
 import type { Matchday } from '@/shared/api/types';
 import { Banner } from '@/shared/components/feedback/Banner';
 import { Divider, HeroCard } from '@/shared/components/ui/Card';
@@ -17,26 +17,36 @@ import { useSetting } from '@/state/settings';
 
 import { SpendingLimitWarning } from './SpendingLimitWarning';
 
-export interface TitledCoupon {
-  coupon: StoredCoupon;
-  title: string;
+function CouponLine({ coupon, matchday }: { coupon: StoredCoupon; matchday: Matchday }): ReactElement {
+  const { t } = useTranslation('handoff');
+  const title = useCouponTitle(coupon);
+  const costText = useCostText(countBets(coupon), matchday);
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text size="sm" weight="semibold" className="shrink">
+        {title}
+      </Text>
+      <Text size="sm" tone={coupon.boughtAt ? 'link' : 'muted'} isTabular>
+        {coupon.boughtAt ? t('alreadyBought') : costText}
+      </Text>
+    </View>
+  );
 }
 
 interface HandoffSummaryProps {
   matchday: Matchday;
-  selection: readonly TitledCoupon[];
-  /** The tickets of those coupons of `selection` that are not bought yet. */
+  coupons: readonly StoredCoupon[];
+  /** The tickets of those `coupons` that are not bought yet. */
   tickets: readonly OperatorTicket[];
 }
 
 export function HandoffSummary({
   matchday,
-  selection,
+  coupons,
   tickets,
 }: HandoffSummaryProps): ReactElement {
   const { t } = useTranslation(['handoff', 'common']);
   const { formatMoney, formatWeekdayTime } = useFormatters();
-  const formatBetTotal = useFormatBetTotal();
   const limitCents = useSetting('monthlyLimitCents');
   const betCount = tickets.reduce((sum, ticket) => sum + ticket.betCount, 0);
   const costCents = betCount * matchday.betPriceCents;
@@ -54,18 +64,7 @@ export function HandoffSummary({
           </Text>
         </View>
         <Divider />
-        {selection.map(({ coupon, title }) => (
-          <View key={coupon.id} className="flex-row flex-wrap justify-between gap-x-3">
-            <Text size="sm" weight="semibold" className="shrink">
-              {title}
-            </Text>
-            <Text size="sm" tone={coupon.boughtAt ? 'link' : 'muted'} isTabular>
-              {coupon.boughtAt
-                ? t('alreadyBought')
-                : formatBetTotal(countBets(coupon), matchday.betPriceCents)}
-            </Text>
-          </View>
-        ))}
+        {coupons.map((coupon) => <CouponLine key={coupon.id} coupon={coupon} matchday={matchday} />)}
       </HeroCard>
       {limitCents !== null && (
         <SpendingLimitWarning costCents={costCents} limitCents={limitCents} />

@@ -4,29 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { fillOperatorUrl, groupOperatorTickets } from '@/domain/operatorTickets';
+import type { Matchday } from '@/shared/api/types';
 import { useToast } from '@/shared/components/feedback/Toast';
 import { Footer } from '@/shared/components/layout/Footer';
 import { SectionTitle } from '@/shared/components/layout/Section';
 import { Button } from '@/shared/components/ui/Button';
 import { Pill } from '@/shared/components/ui/Pill';
-import type { Matchday } from '@/shared/api/types';
 import { useServices } from '@/shared/services/context';
+import type { StoredCoupon } from '@/state/coupons';
 
-import { HandoffSummary, type TitledCoupon } from './HandoffSummary';
+import { HandoffSummary } from './HandoffSummary';
 import { TicketCard } from './TicketCard';
 import { formatTicketsText } from './ticketText';
 import { OPERATOR_URL, useOpenOperatorPage } from './useOpenOperatorPage';
 
 interface HandoffTicketsProps {
   matchday: Matchday;
-  selection: readonly TitledCoupon[];
+  coupons: readonly StoredCoupon[];
   onMarkBought(): void;
 }
 
 /** The hand-off of a matchday on sale. The list is virtualised: 5,000 columns are 625 tickets. */
 export function HandoffTickets({
   matchday,
-  selection,
+  coupons,
   onMarkBought,
 }: HandoffTicketsProps): ReactElement {
   const { t } = useTranslation(['handoff', 'common']);
@@ -34,7 +35,7 @@ export function HandoffTickets({
   const showToast = useToast();
   const openOperatorPage = useOpenOperatorPage();
   const tickets = groupOperatorTickets(
-    selection.flatMap(({ coupon }) => (coupon.boughtAt ? [] : [coupon])),
+    coupons.filter(({ boughtAt }) => boughtAt === null),
   );
 
   // One link can pre-fill one ticket; with several, each card has its own.
@@ -53,7 +54,7 @@ export function HandoffTickets({
   const header = (
     <View className="px-4 pb-1">
       <View className="gap-3">
-        <HandoffSummary matchday={matchday} selection={selection} tickets={tickets} />
+        <HandoffSummary matchday={matchday} coupons={coupons} tickets={tickets} />
       </View>
       <SectionTitle
         title={t('whatToMark')}

@@ -32,22 +32,23 @@ export function ImportBetsScreen({
   const showToast = useToast();
   const [text, setText] = useState('');
   const [chosenPleno, setChosenPleno] = useState<Partial<Pleno>>({});
-  const [savedMatchdayId, setSavedMatchdayId] = useState<string>();
+  const [savedImport, setSavedImport] = useState<{ text: string; matchdayId: string | null }>();
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const { entries, error } = useImportPreview(text, route.params.matchdayId);
   const { savedCoupons, isSaving, saveItems } = useSaveImport();
 
-  usePreventRemove(text.trim() !== '' && !savedMatchdayId, ({ data }) =>
+  usePreventRemove(text.trim() !== '' && text !== savedImport?.text, ({ data }) =>
     setLeaveAction(data.action),
   );
+  // In an effect, so that the guard above has been lifted by then.
   useEffect(() => {
-    if (!savedMatchdayId) return;
+    if (!savedImport) return;
     navigation.navigate(
       'Tabs',
-      { screen: 'Coupons', params: { matchdayId: savedMatchdayId } },
+      { screen: 'Coupons', params: { matchdayId: savedImport.matchdayId } },
       { pop: true },
     );
-  }, [navigation, savedMatchdayId]);
+  }, [navigation, savedImport]);
 
   const unsavedEntries = entries.filter(
     ({ coupon, refusal }) => !refusal && !savedCoupons.includes(coupon),
@@ -60,7 +61,7 @@ export function ImportBetsScreen({
     saveItems(items).then(
       () => {
         showToast({ message: t('import.saved', { count: items.length }) });
-        setSavedMatchdayId(items[0]?.matchdayId);
+        setSavedImport({ text, matchdayId: items[0]?.matchdayId ?? null });
       },
       () => showToast({ message: t('import.saveFailure'), tone: 'error' }),
     );

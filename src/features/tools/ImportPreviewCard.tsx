@@ -4,17 +4,17 @@ import { View } from 'react-native';
 
 import { countBets } from '@/domain/picks';
 import { formatPleno } from '@/domain/results';
-import { PLENO_GOALS, PLENO_POSITION, type Pleno, type PlenoGoals } from '@/domain/types';
+import { PLENO_POSITION, type Pleno } from '@/domain/types';
+import { useCostText } from '@/features/coupons/couponText';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
 import { Banner } from '@/shared/components/feedback/Banner';
-import { Card, Divider } from '@/shared/components/ui/Card';
+import { Card } from '@/shared/components/ui/Card';
 import { Chip } from '@/shared/components/ui/Chip';
-import { SegmentedControl } from '@/shared/components/ui/SegmentedControl';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
 import { Text } from '@/shared/components/ui/Text';
 
+import { PlenoQuestion } from './PlenoQuestion';
 import { useDescribeBets } from './useDescribeBets';
-import { useFormatBetTotal } from './useFormatBetTotal';
 import type { ImportEntry } from './useImportPreview';
 
 interface ImportPreviewCardProps {
@@ -32,11 +32,10 @@ export function ImportPreviewCard({
   onChangePleno,
 }: ImportPreviewCardProps): ReactElement {
   const { t } = useTranslation(['tools', 'common']);
-  const formatBetTotal = useFormatBetTotal();
   const { coupon, matchday, refusal } = entry;
   const description = useDescribeBets()(coupon);
   const { number } = parseMatchdayId(entry.matchdayId);
-  const betCount = countBets(coupon);
+  const costText = useCostText(countBets(coupon), matchday ?? undefined);
   const plenoMatch = matchday?.matches[PLENO_POSITION - 1];
 
   return (
@@ -44,9 +43,7 @@ export function ImportPreviewCard({
       <View className="flex-row flex-wrap items-start justify-between gap-2">
         <View className="shrink">
           <Text weight="bold" isTabular>
-            {matchday
-              ? formatBetTotal(betCount, matchday.betPriceCents)
-              : t('common:bets', { count: betCount })}
+            {costText}
           </Text>
           <Text size="xs" tone="muted">
             {[t('common:matchday', { number }), description].filter(Boolean).join(' · ')}
@@ -71,27 +68,7 @@ export function ImportPreviewCard({
           title={t(`import.refusals.${refusal}`, { number })}
         />
       )}
-      {!coupon.pleno && plenoMatch && (
-        <>
-          <Divider />
-          <Text size="sm" tone="warning">
-            {t('import.plenoQuestion')}
-          </Text>
-          {(['home', 'away'] as const).map((side) => (
-            <View key={side} className="gap-1">
-              <Text size="sm" weight="bold">
-                {plenoMatch[`${side}Team`]}
-              </Text>
-              <SegmentedControl<PlenoGoals | ''>
-                label={t('import.goals', { team: plenoMatch[`${side}Team`] })}
-                options={PLENO_GOALS.map((goals) => ({ value: goals, label: goals }))}
-                value={chosenPleno[side] ?? ''}
-                onChange={(goals) => onChangePleno({ ...chosenPleno, [side]: goals })}
-              />
-            </View>
-          ))}
-        </>
-      )}
+      {!coupon.pleno && plenoMatch && <PlenoQuestion match={plenoMatch} pleno={chosenPleno} onChange={onChangePleno} />}
     </Card>
   );
 }

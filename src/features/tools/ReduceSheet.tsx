@@ -41,7 +41,7 @@ function ReductionChoice({
     );
   }
 
-  const prices = { fullBetCount, betPriceCents: matchday.betPriceCents };
+  const prices = { fullBetCount, matchday };
   const official = findOfficialReduction(picks);
   const selected = reduction && countReducedBets(picks, reduction) !== null ? reduction : null;
   const selectReduction = (choice: Reduction | null): void => {

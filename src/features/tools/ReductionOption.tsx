@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { MAX_BET_COUNT } from '@/domain/types';
+import { useCostText } from '@/features/coupons/couponText';
+import type { Matchday } from '@/shared/api/types';
 import { Chip } from '@/shared/components/ui/Chip';
 import { Icon } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatters } from '@/shared/i18n/formatters';
-
-import { useFormatBetTotal } from './useFormatBetTotal';
 
 interface ReductionOptionProps {
   title: string;
   note: string;
   betCount: number;
   fullBetCount: number;
-  betPriceCents: number;
+  matchday: Matchday;
   isSelected: boolean;
   onPress(): void;
 }
@@ -25,15 +25,15 @@ export function ReductionOption({
   note,
   betCount,
   fullBetCount,
-  betPriceCents,
+  matchday,
   isSelected,
   onPress,
 }: ReductionOptionProps): ReactElement {
   const { t } = useTranslation('tools');
   const { formatMoney } = useFormatters();
-  const total = useFormatBetTotal()(betCount, betPriceCents);
+  const total = useCostText(betCount, matchday);
   const isOverLimit = betCount > MAX_BET_COUNT;
-  const savingCents = (fullBetCount - betCount) * betPriceCents;
+  const savingCents = (fullBetCount - betCount) * matchday.betPriceCents;
   const saving =
     savingCents > 0 && !isOverLimit
       ? t('reduce.saving', { amount: formatMoney(savingCents) })

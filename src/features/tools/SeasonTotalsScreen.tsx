@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReadFailure } from '@/features/coupons/ReadFailure';
 import { useRefreshAll } from '@/features/matchday/hooks';
 import { parseMatchdayId, sortMatchdayIdsNewestFirst } from '@/features/matchday/matchdayId';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
@@ -13,7 +14,6 @@ import { Pill, PillRow } from '@/shared/components/ui/Pill';
 import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
 import { useCouponIndex } from '@/state/coupons';
 
-import { CouponReadFailure } from './CouponReadFailure';
 import { SeasonSkeleton, SeasonSummary } from './SeasonSummary';
 import { SpendingLimitRow } from './SpendingLimitRow';
 
@@ -44,7 +44,7 @@ export function SeasonTotalsScreen(): ReactElement {
           </PillRow>
         )}
         {status === 'loading' && <SeasonSkeleton />}
-        {status === 'error' && <CouponReadFailure onRetry={retry} />}
+        {status === 'error' && <ReadFailure onRetry={retry} />}
         {status === 'ready' && !season && (
           <EmptyState
             icon="stats-chart-outline"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { countCombinations } from '@/domain/picks';
 import { calculatePrizeChances } from '@/domain/prizeChances';
 import type { MatchdayProbabilities } from '@/domain/probabilities';
+import { useCostText } from '@/features/coupons/couponText';
 import type { Matchday } from '@/shared/api/types';
 import { Card, Divider } from '@/shared/components/ui/Card';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
@@ -12,7 +13,6 @@ import { Text } from '@/shared/components/ui/Text';
 
 import { Figure } from './Figure';
 import { Note } from './Note';
-import { useFormatBetTotal } from './useFormatBetTotal';
 import { useFormatChance } from './useFormatChance';
 
 interface SmartFillPreviewProps {
@@ -29,7 +29,7 @@ export function SmartFillPreview({
   picks,
 }: SmartFillPreviewProps): ReactElement {
   const { t } = useTranslation(['tools', 'common']);
-  const formatBetTotal = useFormatBetTotal();
+  const costText = useCostText(countCombinations(picks), matchday);
   const formatChance = useFormatChance();
   const bets = { picks, columns: null, pleno: null };
   const { byCategory, equalThirdsRowCount } = calculatePrizeChances(bets, matchday, probabilities);
@@ -38,7 +38,7 @@ export function SmartFillPreview({
     <>
       <Card className="gap-3 p-3">
         <Text size="lg" weight="heavy" isTabular>
-          {formatBetTotal(countCombinations(picks), matchday.betPriceCents)}
+          {costText}
         </Text>
         <View
           accessible

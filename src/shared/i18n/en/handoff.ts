@@ -1,8 +1,6 @@
 export const handoff = {
   title: 'Validate with operator',
   total: "To pay on the operator's site",
-  coupons_one: '1 coupon',
-  coupons_other: '{{count, number}} coupons',
   closes: 'Closes {{time}}',
   alreadyBought: 'Bought, not included',
   purchase: {

@@ -55,11 +55,8 @@ export const tools = {
     clear: 'Clear',
     emptyClipboard: 'There is no text to paste',
     preview: 'Preview',
-    couponTitle: 'Coupon {{number}}',
     picks: 'Picks: {{picks}}',
     plenoQuestion: 'These lines have no Pleno al 15. Choose the goals of each team.',
-    goals: 'Goals of {{team}}',
-    save: 'Save',
     saveCount_one: 'Save coupon',
     saveCount_other: 'Save {{count}} coupons',
     saved_one: 'Coupon imported',
@@ -119,9 +116,5 @@ export const tools = {
     field: 'Limit in euros',
     save: 'Save limit',
     remove: 'Remove limit',
-  },
-  couponLoadFailure: {
-    title: "Couldn't read your coupons",
-    message: 'They are still on this phone. Try again.',
   },
 };

@@ -3,8 +3,6 @@ import type { handoff as english } from '../en/handoff';
 export const handoff: typeof english = {
   title: 'Validar con el operador',
   total: 'A pagar en la web del operador',
-  coupons_one: '1 boleto',
-  coupons_other: '{{count, number}} boletos',
   closes: 'Cierra {{time}}',
   alreadyBought: 'Comprado, no incluido',
   purchase: {

@@ -58,11 +58,8 @@ export const tools: typeof english = {
     clear: 'Borrar',
     emptyClipboard: 'No hay texto que pegar',
     preview: 'Vista previa',
-    couponTitle: 'Boleto {{number}}',
     picks: 'Signos: {{picks}}',
     plenoQuestion: 'Estas líneas no llevan Pleno al 15. Elige los goles de cada equipo.',
-    goals: 'Goles de {{team}}',
-    save: 'Guardar',
     saveCount_one: 'Guardar boleto',
     saveCount_other: 'Guardar {{count}} boletos',
     saved_one: 'Boleto importado',
@@ -123,9 +120,5 @@ export const tools: typeof english = {
     field: 'Límite en euros',
     save: 'Guardar límite',
     remove: 'Quitar límite',
-  },
-  couponLoadFailure: {
-    title: 'No se pudieron leer tus boletos',
-    message: 'Siguen en este teléfono. Vuelve a intentarlo.',
   },
 };
