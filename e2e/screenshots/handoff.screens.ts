@@ -7,7 +7,11 @@ import { expect, test } from '../support/screenshotTest';
 
 const PICKS = '1X2,1,X2,1,1X2,1X,2,1,1X2,X,12,1,1,2'.split(',');
 
-async function openHandoff(app: AppPage, coupons: CouponContent[], monthlyLimitCents: number | null = null): Promise<void> {
+async function openHandoff(
+  app: AppPage,
+  coupons: CouponContent[],
+  monthlyLimitCents: number | null = null,
+): Promise<void> {
   await app.seedCoupons(coupons);
   await app.startOnboarded({ monthlyLimitCents });
   await app.openTab('coupons');
@@ -20,7 +24,9 @@ async function openHandoff(app: AppPage, coupons: CouponContent[], monthlyLimitC
 test('hand-off of an official reduction', async ({ app, admin, capture }) => {
   const matchday = await publishOpenMatchday(admin);
   const columns = applyReduction(PICKS, { kind: 'official', number: 3 });
-  await openHandoff(app, [buildCoupon(matchday, { name: 'Peña del barrio', picks: PICKS, columns })]);
+  await openHandoff(app, [
+    buildCoupon(matchday, { name: 'Peña del barrio', picks: PICKS, columns }),
+  ]);
   await capture('handoff-official');
 
   await app.getButton(app.t('handoff:markBought')).tap();

@@ -4,7 +4,13 @@ import { SIGNS, type CouponContent } from '@/domain/types';
 import { DAY_MS } from '../../dev/sample-data/publication';
 import { createRandom } from '../../dev/sample-data/random';
 import type { AppPage } from '../support/AppPage';
-import { buildCoupon, publishLiveMatchday, publishOpenMatchday, publishScrutinisedMatchday, RESULT_SIGNS } from '../support/matchdays';
+import {
+  buildCoupon,
+  publishLiveMatchday,
+  publishOpenMatchday,
+  publishScrutinisedMatchday,
+  RESULT_SIGNS,
+} from '../support/matchdays';
 import { expect, test } from '../support/screenshotTest';
 
 const BET_LINES = '21X1122111X21211\n1XX1122111X21211\n11X1X22111121211\n21X1122111X212M0';
@@ -59,8 +65,15 @@ test('reduce sheet past the bet limit', async ({ app, admin, page, capture }) =>
 
 test('estimated prize chance', async ({ app, admin, capture }) => {
   const matchday = await publishOpenMatchday(admin);
-  const columns = [RESULT_SIGNS.slice(0, 14), RESULT_SIGNS.slice(1), '1'.repeat(14), '2'.repeat(14)];
-  await app.seedCoupons([buildCoupon(matchday, { name: 'Peña', picks: derivePicks(columns), columns })]);
+  const columns = [
+    RESULT_SIGNS.slice(0, 14),
+    RESULT_SIGNS.slice(1),
+    '1'.repeat(14),
+    '2'.repeat(14),
+  ];
+  await app.seedCoupons([
+    buildCoupon(matchday, { name: 'Peña', picks: derivePicks(columns), columns }),
+  ]);
   await app.startOnboarded();
   await app.openTab('coupons');
   await app.getButton(/^Peña/).tap();
@@ -96,15 +109,17 @@ test('season totals', async ({ app, admin, capture }) => {
     const closingTime = Date.now() - (23 - number) * 4 * DAY_MS;
     const matchday = await publishScrutinisedMatchday(admin, { number, closingTime });
     const missCount = 2 + Math.floor(random() * 7);
-    const picks = [...RESULT_SIGNS.slice(0, 14)].map((sign, index) =>
-      index < missCount ? SIGNS.join('').replace(sign, '') : sign,
-    ).map((pick, index) => (index < 3 ? pick : pick.charAt(0)));
+    const picks = [...RESULT_SIGNS.slice(0, 14)]
+      .map((sign, index) => (index < missCount ? SIGNS.join('').replace(sign, '') : sign))
+      .map((pick, index) => (index < 3 ? pick : pick.charAt(0)));
     const coupon = buildCoupon(matchday, { picks });
     coupons.push({ ...coupon, boughtAt: number % 4 === 0 ? null : coupon.createdAt });
   }
   const live = buildCoupon(await publishLiveMatchday(admin, { number: 22 }));
   const lastSeason = { season: '2025-26', number: 60, closingTime: Date.now() - 250 * DAY_MS };
-  const old = buildCoupon(await publishScrutinisedMatchday(admin, lastSeason), { picks: Array(14).fill('X') });
+  const old = buildCoupon(await publishScrutinisedMatchday(admin, lastSeason), {
+    picks: Array(14).fill('X'),
+  });
   await app.seedCoupons([
     ...coupons,
     { ...live, boughtAt: live.createdAt },

@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { applyReduction, reducePicks } from '@/domain/reductions';
 
 import { buildPicks, buildShapePicks } from '../../../test/domain/builders';
-import { CLOSING_TIME, jumpToTime, launchApp, press, seedCoupon, setUpApp } from '../../../test/renderApp';
+import {
+  CLOSING_TIME,
+  jumpToTime,
+  launchApp,
+  press,
+  seedCoupon,
+  setUpApp,
+} from '../../../test/renderApp';
 import { selectCoupons } from '../../../test/toolActions';
 
 const MULTIPLE = { picks: buildShapePicks(1, 2) };
@@ -84,7 +91,9 @@ describe("the operator's page", () => {
 
     await press("Open operator's site");
 
-    expect(device.services.openBrowser).toHaveBeenCalledWith('https://juegos.loteriasyapuestas.es/jugar/la-quiniela/apuesta/');
+    expect(device.services.openBrowser).toHaveBeenCalledWith(
+      'https://juegos.loteriasyapuestas.es/jugar/la-quiniela/apuesta/',
+    );
     expect(screen.getByRole('button', { name: 'Mark as bought' })).toBeOnTheScreen();
   });
 

@@ -17,7 +17,13 @@ import { useSetting } from '@/state/settings';
 
 import { SpendingLimitWarning } from './SpendingLimitWarning';
 
-function CouponLine({ coupon, matchday }: { coupon: StoredCoupon; matchday: Matchday }): ReactElement {
+function CouponLine({
+  coupon,
+  matchday,
+}: {
+  coupon: StoredCoupon;
+  matchday: Matchday;
+}): ReactElement {
   const { t } = useTranslation('handoff');
   const title = useCouponTitle(coupon);
   const costText = useCostText(countBets(coupon), matchday);
@@ -40,11 +46,7 @@ interface HandoffSummaryProps {
   tickets: readonly OperatorTicket[];
 }
 
-export function HandoffSummary({
-  matchday,
-  coupons,
-  tickets,
-}: HandoffSummaryProps): ReactElement {
+export function HandoffSummary({ matchday, coupons, tickets }: HandoffSummaryProps): ReactElement {
   const { t } = useTranslation(['handoff', 'common']);
   const { formatMoney, formatWeekdayTime } = useFormatters();
   const limitCents = useSetting('monthlyLimitCents');
@@ -64,7 +66,9 @@ export function HandoffSummary({
           </Text>
         </View>
         <Divider />
-        {coupons.map((coupon) => <CouponLine key={coupon.id} coupon={coupon} matchday={matchday} />)}
+        {coupons.map((coupon) => (
+          <CouponLine key={coupon.id} coupon={coupon} matchday={matchday} />
+        ))}
       </HeroCard>
       {limitCents !== null && (
         <SpendingLimitWarning costCents={costCents} limitCents={limitCents} />

@@ -34,9 +34,7 @@ export function HandoffTickets({
   const { clipboard, operatorUrlTemplate } = useServices();
   const showToast = useToast();
   const openOperatorPage = useOpenOperatorPage();
-  const tickets = groupOperatorTickets(
-    coupons.filter(({ boughtAt }) => boughtAt === null),
-  );
+  const tickets = groupOperatorTickets(coupons.filter(({ boughtAt }) => boughtAt === null));
 
   // One link can pre-fill one ticket; with several, each card has its own.
   const onlyTicket = tickets.length === 1 ? tickets[0] : undefined;

@@ -28,8 +28,15 @@ it('acceptance check 10: Share opens the share sheet with the 14 signs and the P
   const marks = [...picks, '2-1 (Pleno al 15)'];
   const expectedRows = app.api.admin
     .getMatchday('2026-27-23')
-    .matches.map((match, index) => `${index + 1}. ${match.homeTeam} – ${match.awayTeam}: ${marks[index]}`);
-  expect(lines.slice(0, 18)).toEqual(['La Quiniela · Matchday 23 · Office pool', '2 bets', '', ...expectedRows]);
+    .matches.map(
+      (match, index) => `${index + 1}. ${match.homeTeam} – ${match.awayTeam}: ${marks[index]}`,
+    );
+  expect(lines.slice(0, 18)).toEqual([
+    'La Quiniela · Matchday 23 · Office pool',
+    '2 bets',
+    '',
+    ...expectedRows,
+  ]);
 });
 
 it('says which official reduction to mark', async () => {
@@ -53,7 +60,10 @@ it('shares the selected coupons in one message', async () => {
   await selectCoupons([/Family/, /Office pool/]);
   await press('Share');
 
-  expect(parseImportText(getSharedText(device)).coupons.map(({ picks }) => picks[0])).toEqual(['1', 'X2']);
+  expect(parseImportText(getSharedText(device)).coupons.map(({ picks }) => picks[0])).toEqual([
+    '1',
+    'X2',
+  ]);
 });
 
 it('keeps markup and quotes in a name as text', async () => {
@@ -84,7 +94,10 @@ it('claims nothing when the share sheet is cancelled', async () => {
 });
 
 it('reports a share sheet that fails to open', async () => {
-  await shareCoupon({}, setUpApp({ services: { share: jest.fn().mockRejectedValue(new Error()) } }));
+  await shareCoupon(
+    {},
+    setUpApp({ services: { share: jest.fn().mockRejectedValue(new Error()) } }),
+  );
   expect(screen.getByText("Couldn't open the share sheet")).toBeOnTheScreen();
 });
 

@@ -66,7 +66,10 @@ it('refuses the bets when the matchday closes during the preview', async () => {
 it('saves no coupon twice when a write fails part of the way', async () => {
   const { storage } = (await importText(TWO_PLENOS)).services;
   const writeEntries = storage.multiSet;
-  jest.spyOn(storage, 'multiSet').mockImplementationOnce(writeEntries).mockRejectedValueOnce(new Error('disk full'));
+  jest
+    .spyOn(storage, 'multiSet')
+    .mockImplementationOnce(writeEntries)
+    .mockRejectedValueOnce(new Error('disk full'));
 
   await press('Save 2 coupons');
   expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();

@@ -68,7 +68,9 @@ export function ImportPreviewCard({
           title={t(`import.refusals.${refusal}`, { number })}
         />
       )}
-      {!coupon.pleno && plenoMatch && <PlenoQuestion match={plenoMatch} pleno={chosenPleno} onChange={onChangePleno} />}
+      {!coupon.pleno && plenoMatch && (
+        <PlenoQuestion match={plenoMatch} pleno={chosenPleno} onChange={onChangePleno} />
+      )}
     </Card>
   );
 }

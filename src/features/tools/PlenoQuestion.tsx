@@ -32,7 +32,15 @@ export function PlenoQuestion({ match, pleno, onChange }: PlenoQuestionProps): R
           </Text>
           <View className="flex-row gap-1.5">
             {PLENO_GOALS.map((goals) => (
-              <PickToggle key={goals} value={goals} label={t('plenoOption', { team, goals: t(`goals.${goals}`) })} isSelected={pleno[side] === goals} isDisabled={false} onPress={() => onChange({ ...pleno, [side]: goals })} className="flex-1" />
+              <PickToggle
+                key={goals}
+                value={goals}
+                label={t('plenoOption', { team, goals: t(`goals.${goals}`) })}
+                isSelected={pleno[side] === goals}
+                isDisabled={false}
+                onPress={() => onChange({ ...pleno, [side]: goals })}
+                className="flex-1"
+              />
             ))}
           </View>
         </View>

@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFinalResult } from '../../../dev/sample-data/results';
 import { buildPicks } from '../../../test/domain/builders';
-import { advanceTime, CLOSING_TIME, jumpToTime, launchApp, MATCHDAY_ID, press, seedCoupon, setUpApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  CLOSING_TIME,
+  jumpToTime,
+  launchApp,
+  MATCHDAY_ID,
+  press,
+  seedCoupon,
+  setUpApp,
+} from '../../../test/renderApp';
 import { openCoupon } from '../../../test/toolActions';
 
 async function openChances(coupon) {

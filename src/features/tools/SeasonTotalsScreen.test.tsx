@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
 import { buildPicks } from '../../../test/domain/builders';
-import { launchApp, openTab, press, restartApp, seedCoupon, setUpApp, START_TIME } from '../../../test/renderApp';
+import {
+  launchApp,
+  openTab,
+  press,
+  restartApp,
+  seedCoupon,
+  setUpApp,
+  START_TIME,
+} from '../../../test/renderApp';
 import { settleMatchday } from '../../../test/settleMatchday';
 import { typeText } from '../../../test/toolActions';
 
@@ -16,7 +24,11 @@ async function openTotals() {
 /** Three settled matchdays of home wins: 12 hits bought, 14 not bought, and one last season. */
 async function launchWithHistory(extraCoupons = []) {
   const { api, device } = setUpApp();
-  for (const [season, number, ageDays] of [['2026-27', 21, 12], ['2026-27', 22, 5], ['2025-26', 60, 250]]) {
+  for (const [season, number, ageDays] of [
+    ['2026-27', 21, 12],
+    ['2026-27', 22, 5],
+    ['2025-26', 60, 250],
+  ]) {
     const closingTime = START_TIME - ageDays * DAY_MS;
     const { id } = api.admin.publishMatchday(buildPublication({ season, number, closingTime }));
     settleMatchday(api, id, '1'.repeat(14), { c12: 2000 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, openTab, seedCoupon, setUpApp } from '../../../test/renderApp';
 
-const ADULT_TEXT = /New coupon|Office pool|bought|Import bets|Season totals|spending limit|Chance of a prize|Validate/i;
+const ADULT_TEXT =
+  /New coupon|Office pool|bought|Import bets|Season totals|spending limit|Chance of a prize|Validate/i;
 
 it('offers no tool, hand-off or bought status on any tab with the age answer "No"', async () => {
   const { device } = setUpApp();

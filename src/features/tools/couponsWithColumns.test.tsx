@@ -5,7 +5,17 @@ import { applyReduction, reducePicks } from '@/domain/reductions';
 import { formatShareCode } from '@/domain/shareCode';
 
 import { buildShapePicks } from '../../../test/domain/builders';
-import { advanceTime, CLOSING_TIME, jumpToTime, launchApp, MATCHDAY_ID, openTab, press, seedCoupon, setUpApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  CLOSING_TIME,
+  jumpToTime,
+  launchApp,
+  MATCHDAY_ID,
+  openTab,
+  press,
+  seedCoupon,
+  setUpApp,
+} from '../../../test/renderApp';
 import { settleMatchday } from '../../../test/settleMatchday';
 import { EMAIL, signIn } from '../../../test/sync/signIn';
 import { enterBets, getSharedText, openCoupon } from '../../../test/toolActions';
@@ -15,7 +25,11 @@ const IMPORTED_COLUMNS = ['1'.repeat(14), 'X'.repeat(14), '2'.repeat(14), 'X'.re
 
 describe.each([
   ['a reduced coupon', EIGHT_TRIPLES, reducePicks(EIGHT_TRIPLES, 11)],
-  ['an official reduction', EIGHT_TRIPLES, applyReduction(EIGHT_TRIPLES, { kind: 'official', number: 5 })],
+  [
+    'an official reduction',
+    EIGHT_TRIPLES,
+    applyReduction(EIGHT_TRIPLES, { kind: 'official', number: 5 }),
+  ],
   ['an imported coupon', derivePicks(IMPORTED_COLUMNS), IMPORTED_COLUMNS],
 ])('%s', (_, picks, columns) => {
   const bets = { picks, columns, pleno: { home: '2', away: '1' } };
@@ -31,7 +45,9 @@ describe.each([
   async function exportOpenCoupon(device) {
     await press('More actions');
     await press('Export bets');
-    return getSharedText(device).split('\n').map((line) => line.slice(0, 14));
+    return getSharedText(device)
+      .split('\n')
+      .map((line) => line.slice(0, 14));
   }
 
   it('syncs with its columns', async () => {
@@ -69,7 +85,9 @@ describe.each([
     await press('Save');
 
     expect(await exportOpenCoupon(device)).toEqual(columns);
-    expect([...device.services.storage.values.values()].filter((value) => value.includes('"columns":['))).toHaveLength(2);
+    expect(
+      [...device.services.storage.values.values()].filter((value) => value.includes('"columns":[')),
+    ).toHaveLength(2);
   });
 
   it('is scored on its columns', async () => {

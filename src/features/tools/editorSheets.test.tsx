@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { buildPicks, buildShapePicks } from '../../../test/domain/builders';
 import SCORING_CASES from '../../../test/domain/scoringCases.json';
 import { getSignToggle, openEditor, pickPleno, togglePicks } from '../../../test/editorActions';
-import { advanceTime, CLOSING_TIME, jumpToTime, launchApp, MATCHDAY_ID, press, setUpApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  CLOSING_TIME,
+  jumpToTime,
+  launchApp,
+  MATCHDAY_ID,
+  press,
+  setUpApp,
+} from '../../../test/renderApp';
 import { settleMatchday } from '../../../test/settleMatchday';
 import { typeText } from '../../../test/toolActions';
 
@@ -34,7 +42,9 @@ describe('Smart fill', () => {
 
     await press('Smart fill');
 
-    expect(screen.getByText('Your picks already cost €6.75. Enter at least that much.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Your picks already cost €6.75. Enter at least that much.'),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Fill coupon' })).toBeDisabled();
   });
 
