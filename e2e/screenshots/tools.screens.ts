@@ -34,14 +34,14 @@ test('smart fill, reduce and prize chance sheets', async ({ app, admin, page, ca
   await capture('tools-reduce-no-multiple');
   await closeSheet(app);
 
-  await app.getButton(app.t('editor:smartFill')).tap();
+  await app.getButton(app.t('tools:smartFill.title')).tap();
   await page.getByLabel(app.t('tools:smartFill.budget')).fill('0,5');
   await capture('tools-smart-fill-error');
   await page.getByLabel(app.t('tools:smartFill.budget')).fill('96');
   await capture('tools-smart-fill');
   await app.getButton(app.t('tools:smartFill.apply')).tap();
 
-  await app.getButton(app.t('editor:smartFill')).tap();
+  await app.getButton(app.t('tools:smartFill.title')).tap();
   await capture('tools-smart-fill-complete');
   await closeSheet(app);
   await app.getButton(app.t('editor:reduce')).tap();

@@ -20,7 +20,8 @@ const LONE_BET_WARNING = 'The operator sells at least 2 bets a ticket';
 async function openHandoff(coupons, { services = {}, settings = {}, otherCoupons = [] } = {}) {
   const { device } = setUpApp({ services });
   for (const [index, coupon] of coupons.entries()) {
-    await seedCoupon(device, { name: `Selected ${index}`, ...coupon });
+    const createdAt = new Date(index).toISOString();
+    await seedCoupon(device, { name: `Selected ${index}`, createdAt, ...coupon });
   }
   for (const coupon of otherCoupons) await seedCoupon(device, coupon);
   await launchApp(device, { settings });

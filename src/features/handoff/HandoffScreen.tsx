@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadFailure } from '@/features/coupons/ReadFailure';
-import { useIsMatchdayOpen, useMatchday, useMatchdayLoadState } from '@/features/matchday/hooks';
+import { useIsMatchdayOpen, useMatchday } from '@/features/matchday/hooks';
+import { MatchdayFallback } from '@/features/matchday/MatchdayFallback';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { LoadFailure } from '@/shared/components/feedback/LoadState';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '@/shared/components/feedback/Skeleton';
 import { StackHeader } from '@/shared/components/layout/Header';
 import { Screen } from '@/shared/components/layout/Screen';
 import { ScreenContent } from '@/shared/components/layout/ScreenContent';
@@ -23,7 +22,6 @@ function HandoffContent({ matchdayId, couponIds }: HandoffParams): ReactElement 
   const { t } = useTranslation('handoff');
   const navigation = useNavigation();
   const matchday = useMatchday(matchdayId);
-  const loadState = useMatchdayLoadState(matchdayId);
   const { status, coupons, retry } = useCoupons([matchdayId]);
   const isOpen = useIsMatchdayOpen(matchdayId);
   const setBought = useSetBought();
@@ -38,15 +36,7 @@ function HandoffContent({ matchdayId, couponIds }: HandoffParams): ReactElement 
 
   const renderNotice = (): ReactElement => {
     if (status === 'error') return <ReadFailure onRetry={retry} />;
-    if (!matchday && loadState.isError) return <LoadFailure query={loadState} />;
-    if (!matchday || status === 'loading') {
-      return (
-        <Skeleton>
-          <SkeletonBlock className="h-44 rounded-hero" />
-          <SkeletonRows count={6} />
-        </Skeleton>
-      );
-    }
+    if (!matchday || status === 'loading') return <MatchdayFallback matchdayId={matchdayId} />;
     if (unboughtCoupons.length > 0) {
       const action = { label: t('markBought'), variant: 'secondary', onPress: markBought } as const;
       return (

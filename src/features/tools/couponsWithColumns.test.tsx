@@ -96,8 +96,8 @@ describe.each([
 
     await jumpToTime(CLOSING_TIME + 1000);
     settleMatchday(api, MATCHDAY_ID, columns[0], amountsCents);
-    await advanceTime();
+    await press('Back');
 
-    expect(await screen.findByText('€1,234.56')).toBeOnTheScreen();
+    expect(await screen.findByText('Would have won €1,234.56')).toBeOnTheScreen();
   });
 });

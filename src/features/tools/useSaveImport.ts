@@ -29,9 +29,11 @@ export function useSaveImport(): ImportSaver {
   const [isSaving, setIsSaving] = useState(false);
 
   const writeItems = async (items: readonly ImportItem[]): Promise<void> => {
-    const savedAt = new Date(getNow()).toISOString();
-    const times = { boughtAt: null, createdAt: savedAt, updatedAt: savedAt };
-    for (const { coupon, matchdayId, pleno } of items) {
+    const updatedAt = new Date(getNow()).toISOString();
+    for (const [index, { coupon, matchdayId, pleno }] of items.entries()) {
+      // Coupons are listed by createdAt, so a millisecond each keeps the order of the preview.
+      const createdAt = new Date(Date.parse(updatedAt) - items.length + index).toISOString();
+      const times = { boughtAt: null, createdAt, updatedAt };
       const content = {
         ...coupon,
         ...times,
