@@ -1,4 +1,4 @@
-import { parseBetLine, splitFields } from './betLines';
+import { parseBetLine, splitFields, splitLines } from './betLines';
 import { countCombinations, derivePicks } from './picks';
 import { applyReduction } from './reductions';
 import { formatPleno, isSamePleno } from './results';
@@ -33,8 +33,7 @@ const BET_PREFIX_PATTERN = /^[1X2]{8}/;
  * error rejects the whole text.
  */
 export function parseImportText(text: string): ImportResult {
-  const lines = text
-    .split(/\r\n|\r|\n/)
+  const lines = splitLines(text)
     .map((line, index) => ({ lineNumber: index + 1, fields: splitFields(line) }))
     .filter(({ fields }) => fields.length > 0);
   const isMessage = lines.some(({ fields }) => hasShareMarker(fields));

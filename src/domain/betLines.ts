@@ -11,6 +11,10 @@ export interface BetLine {
 const SEPARATORS = /[\s,;|"]+/;
 const BET_PATTERN = /^([1X2]{14})(?:([012M])[-–:]?([012M]))?$/;
 
+export function splitLines(text: string): string[] {
+  return text.split(/\r\n|\r|\n/);
+}
+
 /** Returns the line's upper-case fields, without its `//` comment. A blank line has none. */
 export function splitFields(line: string): string[] {
   const [content = ''] = line.split('//', 1);

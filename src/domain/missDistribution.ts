@@ -4,23 +4,14 @@ import { ROW_COUNT, SIGNS, type SignProbabilities } from './types';
 /** Entry n is the probability that the best column ends with n misses. */
 export type MissDistribution = number[];
 
-/** An undecided row on which a coupon's columns differ. */
-export interface VariableRow {
-  rowIndex: number;
-  probabilities: SignProbabilities;
-}
+/** The probabilities of 1, X and 2 in an undecided row on which a coupon's columns differ. */
+export type VariableRow = readonly number[];
 
 export interface ColumnState {
   /** The signs of the variable rows as indexes into SIGNS, in the order of those rows. */
   signIndexes: number[];
   confirmedMisses: number;
 }
-
-/** Outcome-column comparisons in one estimate: about 0.1 s without a JIT compiler. */
-const MAX_COMPARISON_COUNT = 1_000_000;
-const MAX_SAMPLE_COUNT = 5000;
-/** The multiples of these irrational numbers, modulo 1, form a low-discrepancy sequence. */
-const SAMPLE_STEPS = [2, 3, 5, 7, 11, 13, 17, 19, 23, 29, 31, 37, 41, 43].map(Math.sqrt);
 
 /** Adds a row on which the best column hits exactly when the result is in `pick`. */
 export function addIndependentRow(
@@ -60,55 +51,7 @@ export function enumerateMisses(
   return distribution;
 }
 
-/**
- * An estimate from a fixed sequence of outcomes, so equal inputs give equal results. Outcomes with
- * no miss are too rare to sample; they are exactly the `columns`, which must be distinct.
- */
-export function sampleMisses(
-  columns: readonly ColumnState[],
-  rows: readonly VariableRow[],
-): MissDistribution {
-  const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.ceil(MAX_COMPARISON_COUNT / columns.length));
-  const packedColumns = columns.map(({ signIndexes }) => packSigns(signIndexes));
-  const distribution = createEmptyDistribution();
-
-  for (let sampleNumber = 1; sampleNumber <= sampleCount; sampleNumber += 1) {
-    const outcome = packSigns(rows.map((row) => sampleSignIndex(row, sampleNumber)));
-    let bestMisses = ROW_COUNT;
-    for (let index = 0; index < columns.length; index += 1) {
-      const misses =
-        (columns[index]?.confirmedMisses ?? 0) +
-        countDifferentSigns(packedColumns[index] ?? 0, outcome);
-      if (misses < bestMisses) bestMisses = misses;
-    }
-    // A sample with no miss counts as one miss here, and the exact figure is moved out below.
-    const misses = Math.max(1, bestMisses);
-    distribution[misses] = (distribution[misses] ?? 0) + 1 / sampleCount;
-  }
-
-  const noMissProbability = sumNoMissProbability(columns, rows);
-  distribution[0] = noMissProbability;
-  distribution[1] = Math.max(0, (distribution[1] ?? 0) - noMissProbability);
-  return distribution;
-}
-
-function sumNoMissProbability(
-  columns: readonly ColumnState[],
-  rows: readonly VariableRow[],
-): number {
-  const table = rows.map(({ probabilities }) => SIGNS.map((sign) => probabilities[sign]));
-  return columns
-    .filter(({ confirmedMisses }) => confirmedMisses === 0)
-    .map(({ signIndexes }) =>
-      signIndexes.reduce(
-        (product, signIndex, index) => product * (table[index]?.[signIndex] ?? 0),
-        1,
-      ),
-    )
-    .reduce((sum, probability) => sum + probability, 0);
-}
-
-function createEmptyDistribution(): MissDistribution {
+export function createEmptyDistribution(): MissDistribution {
   return new Array<number>(ROW_COUNT + 1).fill(0);
 }
 
@@ -128,28 +71,11 @@ function relaxRow(missesByOutcome: Uint8Array, stride: number): void {
 }
 
 function listOutcomeProbabilities(rows: readonly VariableRow[]): number[] {
-  return rows.reduce(
-    (outcomes, { probabilities }) =>
-      outcomes.flatMap((probability) => SIGNS.map((sign) => probability * probabilities[sign])),
+  return rows.reduce<number[]>(
+    (outcomes, row) =>
+      outcomes.flatMap((probability) =>
+        row.map((signProbability) => probability * signProbability),
+      ),
     [1],
   );
-}
-
-function sampleSignIndex({ rowIndex, probabilities }: VariableRow, sampleNumber: number): number {
-  const quantile = (sampleNumber * (SAMPLE_STEPS[rowIndex] ?? 0)) % 1;
-  if (quantile < probabilities['1']) return 0;
-  return quantile < probabilities['1'] + probabilities.X ? 1 : 2;
-}
-
-/** Two bits a row, so 14 rows fit a 32-bit integer. */
-function packSigns(signIndexes: readonly number[]): number {
-  return signIndexes.reduce((packed, signIndex) => (packed << 2) | signIndex, 0);
-}
-
-/** A population count of the two-bit fields in which the arguments differ. */
-function countDifferentSigns(first: number, second: number): number {
-  const difference = first ^ second;
-  const fields = (difference | (difference >> 1)) & 0x5555555;
-  const nibbles = (fields + (fields >> 2)) & 0x3333333;
-  return ((nibbles + (nibbles >> 4)) & 0xf0f0f0f) % 255;
 }

@@ -133,3 +133,16 @@ it("multiplies the two teams' goal percentages for an undecided Pleno", () => {
   const chances = calculatePrizeChances(buildBets(), buildResults('1'.repeat(14)), probabilities);
   expect(chances.byCategory.special).toBeCloseTo(0.4 * 0.2);
 });
+
+it.each(HITS_BY_CATEGORY)('estimates a small chance of %s to within a fifth', (category) => {
+  // No outcome is within four misses of both columns, so their chances add up.
+  const columns = ['1'.repeat(14), '2'.repeat(14)];
+  const getChance = (coupon: Bets) =>
+    calculatePrizeChances(coupon, buildResults(''), HOME_FAVOURITES).byCategory[category];
+  const expected = columns.reduce(
+    (sum, column) => sum + getChance(buildBets({ picks: [...column] })),
+    0,
+  );
+
+  expect(Math.abs(getChance(buildBets({ columns })) / expected - 1)).toBeLessThan(0.2);
+});

@@ -1,11 +1,10 @@
 import {
   addIndependentRow,
   enumerateMisses,
-  sampleMisses,
   type ColumnState,
   type MissDistribution,
-  type VariableRow,
 } from './missDistribution';
+import { sampleMisses } from './missSampling';
 import { derivePicks } from './picks';
 import {
   getSignProbabilities,
@@ -114,10 +113,13 @@ function getColumnMisses(
   const commonPicks = picks.map((pick, index) =>
     pick.length === 1 && !resultSigns[index] ? pick : null,
   );
-  const variableRows = rows
-    .map((probabilities, rowIndex) => ({ rowIndex, probabilities }))
-    .filter(({ rowIndex }) => !resultSigns[rowIndex] && !commonPicks[rowIndex]);
-  const states = columns.map((column) => getColumnState(column, resultSigns, variableRows));
+  const variableRowIndexes = [...picks.keys()].filter(
+    (index) => !resultSigns[index] && !commonPicks[index],
+  );
+  const variableRows = variableRowIndexes.map((index) =>
+    SIGNS.map((sign) => getSignProbabilities(rows, index)[sign]),
+  );
+  const states = columns.map((column) => getColumnState(column, resultSigns, variableRowIndexes));
 
   const isEstimate = variableRows.length > MAX_ENUMERATED_ROW_COUNT;
   const distribution = (isEstimate ? sampleMisses : enumerateMisses)(states, variableRows);
@@ -127,11 +129,11 @@ function getColumnMisses(
 function getColumnState(
   column: string,
   resultSigns: readonly (Sign | null)[],
-  variableRows: readonly VariableRow[],
+  variableRowIndexes: readonly number[],
 ): ColumnState {
   const signOrder = SIGNS.join('');
   return {
-    signIndexes: variableRows.map(({ rowIndex }) => signOrder.indexOf(column.charAt(rowIndex))),
+    signIndexes: variableRowIndexes.map((rowIndex) => signOrder.indexOf(column.charAt(rowIndex))),
     confirmedMisses: resultSigns.filter((sign, index) => sign && sign !== column[index]).length,
   };
 }

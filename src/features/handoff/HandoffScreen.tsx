@@ -7,14 +7,22 @@ import { useIsMatchdayOpen, useMatchday } from '@/features/matchday/hooks';
 import { MatchdayFallback } from '@/features/matchday/MatchdayFallback';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { Footer } from '@/shared/components/layout/Footer';
 import { StackHeader } from '@/shared/components/layout/Header';
 import { Screen } from '@/shared/components/layout/Screen';
 import { ScreenContent } from '@/shared/components/layout/ScreenContent';
+import { Button } from '@/shared/components/ui/Button';
 import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
 import { useCoupons } from '@/state/coupons';
 
 import { HandoffTickets } from './HandoffTickets';
 import { useSetBought } from './useSetBought';
+
+const NOTICE_ICONS = {
+  closed: { icon: 'lock-closed-outline', tone: 'warning' },
+  bought: { icon: 'receipt-outline', tone: 'link' },
+  missing: { icon: 'ticket-outline', tone: 'muted' },
+} as const;
 
 type HandoffParams = { matchdayId: string; couponIds: string[] };
 
@@ -34,45 +42,38 @@ function HandoffContent({ matchdayId, couponIds }: HandoffParams): ReactElement 
     return <HandoffTickets matchday={matchday} coupons={selection} onMarkBought={markBought} />;
   }
 
-  const renderNotice = (): ReactElement => {
-    if (status === 'error') return <ReadFailure onRetry={retry} />;
-    if (!matchday || status === 'loading') return <MatchdayFallback matchdayId={matchdayId} />;
-    if (unboughtCoupons.length > 0) {
-      const action = { label: t('markBought'), variant: 'secondary', onPress: markBought } as const;
-      return (
-        <EmptyState
-          icon="lock-closed-outline"
-          tone="warning"
-          title={t('closed.title')}
-          message={t('closed.message')}
-          action={action}
-        />
-      );
-    }
-    const action = { label: t('bought.done'), onPress: navigation.goBack };
-    return selection.length > 0 ? (
-      <EmptyState
-        icon="receipt-outline"
-        tone="link"
-        title={t('bought.title')}
-        message={t('bought.message')}
-        action={action}
-      />
-    ) : (
-      <EmptyState
-        icon="ticket-outline"
-        tone="muted"
-        title={t('missing.title')}
-        message={t('missing.message')}
-        action={action}
-      />
+  if (status !== 'ready' || !matchday) {
+    return (
+      <ScreenContent>
+        {status === 'error' ? (
+          <ReadFailure onRetry={retry} />
+        ) : (
+          <MatchdayFallback matchdayId={matchdayId} />
+        )}
+      </ScreenContent>
     );
-  };
+  }
+
+  const finalNotice = selection.length > 0 ? 'bought' : 'missing';
+  const notice = unboughtCoupons.length > 0 ? 'closed' : finalNotice;
   return (
-    <ScreenContent>
-      {renderNotice()}
-      <ResponsiblePlay />
-    </ScreenContent>
+    <>
+      <ScreenContent>
+        <EmptyState
+          {...NOTICE_ICONS[notice]}
+          title={t(`${notice}.title`)}
+          message={t(`${notice}.message`)}
+        />
+        <ResponsiblePlay />
+      </ScreenContent>
+      <Footer>
+        {notice === 'closed' ? (
+          <Button variant="secondary" label={t('markBought')} onPress={markBought} />
+        ) : (
+          <Button label={t('bought.done')} onPress={navigation.goBack} />
+        )}
+      </Footer>
+    </>
   );
 }
 

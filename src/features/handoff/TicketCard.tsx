@@ -24,11 +24,14 @@ import { useOpenOperatorPage } from './useOpenOperatorPage';
 /** A multiple shows 1, X and 2 with its picks marked; a simple ticket shows one cell a column. */
 function listRowCells(ticket: OperatorTicket, rowIndex: number): TicketCell[] {
   if (ticket.kind === 'simple') {
-    return ticket.columns.map((column) => ({ text: column.charAt(rowIndex), isMarked: true }));
+    return ticket.columns.map((column, index) => ({
+      text: column.charAt(rowIndex),
+      style: index % 2 === 0 ? 'marked' : 'plain',
+    }));
   }
   return SIGNS.map((sign) => ({
     text: sign,
-    isMarked: hasSign(ticket.picks[rowIndex] ?? '', sign),
+    style: hasSign(ticket.picks[rowIndex] ?? '', sign) ? 'marked' : 'unmarked',
   }));
 }
 
@@ -47,24 +50,29 @@ export function TicketCard({ ticket, ticketNumber, matchday }: TicketCardProps):
     operatorUrlTemplate && fillOperatorUrl(operatorUrlTemplate, ticket, matchday.number);
   const plenoCells = [ticket.pleno.home, ticket.pleno.away].map((text) => ({
     text,
-    isMarked: true,
+    style: 'marked' as const,
   }));
 
   return (
     <Card>
       <View className="items-start gap-2 p-3">
-        <View className="w-full flex-row gap-3">
-          <View className="flex-1">
+        <View className="w-full">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text role="heading" weight="bold">
               {t('ticket.title', { number: ticketNumber })}
             </Text>
-            <Text size="xs" tone="muted">
-              {describeTicket(ticket, t)}
+            <Text weight="heavy" isTabular>
+              {formatMoney(ticket.betCount * matchday.betPriceCents)}
             </Text>
           </View>
-          <Text weight="heavy" isTabular>
-            {formatMoney(ticket.betCount * matchday.betPriceCents)}
+          <Text size="xs" tone="muted">
+            {describeTicket(ticket, t)}
           </Text>
+          {ticket.kind === 'simple' && ticket.betCount > 1 && (
+            <Text size="xs" tone="muted">
+              {t('ticket.columns')}
+            </Text>
+          )}
         </View>
         {ticket.betCount < MIN_TICKET_BET_COUNT && (
           <Chip tone="warning" icon="warning-outline" label={t('ticket.lone')} />

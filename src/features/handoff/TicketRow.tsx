@@ -2,15 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PLENO_POSITION } from '@/domain/types';
 import type { Match } from '@/shared/api/types';
 import { CELL_FONT_SCALE, Text } from '@/shared/components/ui/Text';
 
 /** With more cells than this, a 320-point screen has no room for the teams. */
 const MAX_CELL_COUNT_WITH_TEAMS = 4;
 
+/** `marked` and `plain` alternate across a simple ticket, so that the eye stays in one column. */
+const CELL_STYLES = {
+  marked: { className: 'bg-primary', tone: 'inverse', weight: 'heavy' },
+  plain: { className: 'bg-elevated', tone: 'default', weight: 'heavy' },
+  unmarked: { className: 'bg-elevated', tone: 'muted', weight: 'regular' },
+} as const;
+
 export interface TicketCell {
   text: string;
-  isMarked: boolean;
+  style: keyof typeof CELL_STYLES;
 }
 
 export function TicketRow({
@@ -20,10 +28,10 @@ export function TicketRow({
   match: Match;
   cells: readonly TicketCell[];
 }): ReactElement {
-  const { t } = useTranslation('handoff');
+  const { t } = useTranslation(['handoff', 'common']);
   const { position, homeTeam, awayTeam } = match;
   const hasTeams = cells.length <= MAX_CELL_COUNT_WITH_TEAMS;
-  const signs = cells.flatMap(({ text, isMarked }) => (isMarked ? [text] : [])).join(', ');
+  const signs = cells.flatMap(({ text, style }) => (style === 'unmarked' ? [] : [text])).join(', ');
 
   return (
     <View
@@ -44,18 +52,21 @@ export function TicketRow({
       </Text>
       {hasTeams && (
         <Text size="xs" weight="medium" className="flex-1 pr-1">
+          {position === PLENO_POSITION && (
+            <Text size="xs" weight="bold" tone="primary">{`${t('common:pleno')}\n`}</Text>
+          )}
           {`${homeTeam} – ${awayTeam}`}
         </Text>
       )}
-      {cells.map(({ text, isMarked }, index) => (
+      {cells.map(({ text, style }, index) => (
         <View
           key={index}
-          className={`h-7 items-center justify-center rounded-lg ${hasTeams ? 'w-7' : 'flex-1'} ${isMarked ? 'bg-primary' : 'bg-elevated'}`}
+          className={`h-7 items-center justify-center rounded-lg ${hasTeams ? 'w-7' : 'flex-1'} ${CELL_STYLES[style].className}`}
         >
           <Text
             size="sm"
-            weight={isMarked ? 'heavy' : 'regular'}
-            tone={isMarked ? 'inverse' : 'muted'}
+            weight={CELL_STYLES[style].weight}
+            tone={CELL_STYLES[style].tone}
             maxFontSizeMultiplier={CELL_FONT_SCALE}
           >
             {text}

@@ -9,7 +9,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { useFormatters } from '@/shared/i18n/formatters';
 import type { Tone } from '@/shared/styles/theme';
 
-import { Figure } from './Figure';
+import { ValueRow } from './ValueRow';
 
 function getBalanceTone(balanceCents: number): Tone {
   if (balanceCents === 0) return 'default';
@@ -39,10 +39,8 @@ export function BalanceCard({ totals }: { totals: SeasonTotals }): ReactElement 
         </Text>
       </View>
       <Divider />
-      <View className="flex-row gap-3">
-        <Figure label={t('season.spent')} value={formatMoney(totals.spentCents)} />
-        <Figure label={t('season.won')} value={formatMoney(totals.wonCents)} isRightAligned />
-      </View>
+      <ValueRow label={t('season.spent')} value={formatMoney(totals.spentCents)} />
+      <ValueRow label={t('season.won')} value={formatMoney(totals.wonCents)} />
     </HeroCard>
   );
 }

@@ -44,7 +44,7 @@ it('asks for the Pleno of lines that have none', async () => {
 
 it('reports an invalid line by its number and imports nothing', async () => {
   await importText(`${TWO_PLENOS}\n21X11`);
-  expect(screen.getByText(/^Line 4 isn't a valid bet/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Line 4 \(“21X11”\) isn't a valid bet/)).toBeOnTheScreen();
   expect(getSaveButton()).toBeDisabled();
 });
 

@@ -8,7 +8,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parsePleno } from '@/domain/results';
-import { MAX_BET_COUNT, type Pleno } from '@/domain/types';
+import type { Pleno } from '@/domain/types';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
 import { useToast } from '@/shared/components/feedback/Toast';
 import { ConfirmSheet } from '@/shared/components/layout/ChoiceSheets';
@@ -65,7 +65,6 @@ export function ImportBetsScreen({
       },
       () => showToast({ message: t('import.saveFailure'), tone: 'error' }),
     );
-  const emptyError = text.trim() !== '' && entries.length === 0 ? t('import.errors.empty') : null;
 
   return (
     <Screen>
@@ -77,14 +76,8 @@ export function ImportBetsScreen({
         <BetTextField
           text={text}
           onChangeText={setText}
-          error={
-            error
-              ? t(`import.errors.${error.code}`, {
-                  lineNumber: error.lineNumber,
-                  limit: MAX_BET_COUNT,
-                })
-              : emptyError
-          }
+          error={error}
+          hasBets={entries.length > 0}
         />
         {entries.length > 0 && (
           <Section title={t('import.preview')}>

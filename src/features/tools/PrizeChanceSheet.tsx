@@ -11,6 +11,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { Note } from './Note';
 import { useFormatChance } from './useFormatChance';
 import { type PrizeChanceInput, usePrizeChances } from './usePrizeChances';
+import { ValueRow } from './ValueRow';
 
 interface CategoryRowProps {
   category: PrizeCategory;
@@ -28,15 +29,8 @@ function CategoryRow({ category, probability, isEstimate }: CategoryRowProps): R
   const chance = formatChance(probability, isEstimate && !needsAllRows);
 
   return (
-    <View accessible role="img" aria-label={`${label}: ${chance}`} className="gap-1.5">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text size="sm" weight="medium">
-          {label}
-        </Text>
-        <Text size="sm" weight="heavy" tone={probability > 0 ? 'default' : 'muted'} isTabular>
-          {chance}
-        </Text>
-      </View>
+    <View className="gap-1.5">
+      <ValueRow label={label} value={chance} tone={probability > 0 ? 'default' : 'muted'} />
       <View className="h-1.5 overflow-hidden rounded-full bg-elevated">
         {probability > 0 && (
           <View

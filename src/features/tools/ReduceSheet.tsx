@@ -60,7 +60,7 @@ function ReductionChoice({
           title={t('reduce.full')}
           note={t('reduce.fullNote')}
           betCount={fullBetCount}
-          isSelected={selected === null}
+          isChosen={selected === null}
           onPress={() => selectReduction(null)}
         />
         {official && (
@@ -74,7 +74,7 @@ function ReductionChoice({
               { hits: official.guaranteedHits },
             )}
             betCount={official.columns.length}
-            isSelected={selected?.kind === 'official'}
+            isChosen={selected?.kind === 'official'}
             onPress={() => selectReduction({ kind: 'official', number: official.number })}
           />
         )}
@@ -87,9 +87,7 @@ function ReductionChoice({
             betCount={
               countReducedBets(picks, { kind: 'guarantee', guaranteedHits }) ?? fullBetCount
             }
-            isSelected={
-              selected?.kind === 'guarantee' && selected.guaranteedHits === guaranteedHits
-            }
+            isChosen={selected?.kind === 'guarantee' && selected.guaranteedHits === guaranteedHits}
             onPress={() => selectReduction({ kind: 'guarantee', guaranteedHits })}
           />
         ))}

@@ -16,7 +16,7 @@ interface ReductionOptionProps {
   betCount: number;
   fullBetCount: number;
   matchday: Matchday;
-  isSelected: boolean;
+  isChosen: boolean;
   onPress(): void;
 }
 
@@ -26,13 +26,14 @@ export function ReductionOption({
   betCount,
   fullBetCount,
   matchday,
-  isSelected,
+  isChosen,
   onPress,
 }: ReductionOptionProps): ReactElement {
   const { t } = useTranslation('tools');
   const { formatMoney } = useFormatters();
   const total = useCostText(betCount, matchday);
   const isOverLimit = betCount > MAX_BET_COUNT;
+  const isSelected = isChosen && !isOverLimit;
   const savingCents = (fullBetCount - betCount) * matchday.betPriceCents;
   const saving =
     savingCents > 0 && !isOverLimit

@@ -53,12 +53,11 @@ export function SeasonSummary({ matchdayIds }: { matchdayIds: readonly string[] 
         <Card>
           <ListRow
             icon="trophy-outline"
-            title={t('season.bestResult')}
+            title={`${t('season.bestResult')}: ${t('season.hits', { count: bestResult.hits })}`}
             description={[
               t('common:matchday', { number: bestResult.matchdayNumber }),
               t(bestResult.isBought ? 'season.boughtLegend' : 'season.notBoughtLegend'),
             ].join(' · ')}
-            trailing={<Text weight="heavy">{t('season.hits', { count: bestResult.hits })}</Text>}
           />
         </Card>
       )}

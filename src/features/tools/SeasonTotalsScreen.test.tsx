@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
 import { buildPicks } from '../../../test/domain/builders';
@@ -73,7 +73,7 @@ it('switches to an earlier season', async () => {
 
 it('works offline after a restart', async () => {
   const device = await launchWithHistory();
-  device.setAirplaneMode(true);
+  act(() => device.setAirplaneMode(true));
   await restartApp(device);
   await openTotals();
   expect(await screen.findByText('+€19.25')).toBeOnTheScreen();

@@ -11,9 +11,9 @@ import { Card, Divider } from '@/shared/components/ui/Card';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
 import { Text } from '@/shared/components/ui/Text';
 
-import { Figure } from './Figure';
 import { Note } from './Note';
 import { useFormatChance } from './useFormatChance';
+import { ValueRow } from './ValueRow';
 
 interface SmartFillPreviewProps {
   matchday: Matchday;
@@ -48,15 +48,8 @@ export function SmartFillPreview({
           <SignStrip signs={picks} states={originalPicks.map((pick) => (pick ? 'idle' : 'live'))} />
         </View>
         <Divider />
-        <View className="flex-row gap-3">
-          <Figure label={t('common:categories.c14')} value={formatChance(byCategory.c14)} />
-          <Figure
-            label={t('chance.title')}
-            value={formatChance(byCategory.c10)}
-            tone="primary"
-            isRightAligned
-          />
-        </View>
+        <ValueRow label={t('common:categories.c14')} value={formatChance(byCategory.c14)} />
+        <ValueRow label={t('chance.title')} value={formatChance(byCategory.c10)} tone="primary" />
       </Card>
       {equalThirdsRowCount > 0 && <Note>{t('equalThirds', { count: equalThirdsRowCount })}</Note>}
     </>

@@ -42,9 +42,7 @@ describe('Smart fill', () => {
 
     await press('Smart fill');
 
-    expect(
-      screen.getByText('Your picks already cost €6.75. Enter at least that much.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('The minimum with your picks is €6.75.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Fill coupon' })).toBeDisabled();
   });
 

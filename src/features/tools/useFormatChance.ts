@@ -10,14 +10,15 @@ export function useFormatChance(): (probability: number, isEstimate?: boolean) =
   const { t } = useTranslation('tools');
   const { formatNumber } = useFormatters();
 
-  function formatProbability(probability: number): string {
+  function formatProbability(probability: number, isEstimate: boolean): string {
     if (probability > 0 && probability < 0.01) {
-      return t('chance.oneIn', { value: formatNumber(1 / probability) });
+      const outcomeCount = isEstimate ? Number((1 / probability).toPrecision(2)) : 1 / probability;
+      return t('chance.oneIn', { value: formatNumber(outcomeCount) });
     }
     const percentage = probability > CERTAINTY_THRESHOLD ? 100 : Math.min(99, probability * 100);
     return t('chance.percentage', { value: formatNumber(percentage, percentage < 10 ? 1 : 0) });
   }
 
   return (probability, isEstimate = false) =>
-    `${isEstimate ? '≈ ' : ''}${formatProbability(probability)}`;
+    `${isEstimate ? '≈ ' : ''}${formatProbability(probability, isEstimate)}`;
 }

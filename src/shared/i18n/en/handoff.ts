@@ -23,6 +23,7 @@ export const handoff = {
     official: 'Official reduction {{number}}',
     officialNote:
       "Choose reduction {{number}} on the operator's ticket before marking these signs, or you will pay for the full multiple.",
+    columns: 'Each column is one bet.',
     lone: 'Needs a second bet',
     row: 'Match {{position}}, {{homeTeam}} v {{awayTeam}}: {{signs}}',
     openPrefilled: 'Open with these signs',

@@ -25,7 +25,7 @@ export const tools = {
     title: 'Smart fill',
     intro: 'Keeps your picks and fills the rest to make 14 hits as likely as your budget allows.',
     budget: 'Budget in euros',
-    belowCost: 'Your picks already cost {{cost}}. Enter at least that much.',
+    belowCost: 'The minimum with your picks is {{cost}}.',
     overLimit:
       'Your picks are over {{limit, number}} bets without a reduction. Remove some signs first.',
     nothingToFill: 'All 14 matches have a pick. Clear the ones that you want filled.',
@@ -65,7 +65,7 @@ export const tools = {
     saveFailure: "Couldn't save on this phone. Free up some space and try again.",
     errors: {
       invalid_line:
-        "Line {{lineNumber}} isn't a valid bet. It needs 14 signs (1, X or 2) and may end with two goals (0, 1, 2 or M). Nothing is imported until it is fixed.",
+        "Line {{lineNumber}} (“{{excerpt}}”) isn't a valid bet. It needs 14 signs (1, X or 2) and may end with two goals (0, 1, 2 or M). Nothing is imported until it is fixed.",
       bet_limit_exceeded:
         'Line {{lineNumber}} takes a coupon over the limit of {{limit, number}} bets. Import fewer at a time.',
       missing_columns:
@@ -110,7 +110,7 @@ export const tools = {
     section: 'Stay in control',
     title: 'Monthly spending limit',
     off: 'Off',
-    thisMonth: '{{amount}} spent this month',
+    thisMonth: '{{amount}} this month',
     intro:
       'Quince warns you before you go to the operator with coupons that take you over this amount. It counts the coupons that you mark as bought.',
     field: 'Limit in euros',

@@ -3,7 +3,7 @@ import type { handoff as english } from '../en/handoff';
 export const handoff: typeof english = {
   title: 'Validar con el operador',
   total: 'A pagar en la web del operador',
-  closes: 'Cierra {{time}}',
+  closes: 'Cierra el {{time}}',
   alreadyBought: 'Comprado, no incluido',
   purchase: {
     title: 'La compra se hace en la web del operador',
@@ -20,12 +20,13 @@ export const handoff: typeof english = {
   },
   whatToMark: 'Qué marcar',
   ticket: {
-    title: 'Boleto {{number}}',
+    title: 'Jugada {{number}}',
     simple: 'Sencilla',
     multiple: 'Múltiple',
     official: 'Reducción oficial {{number}}',
     officialNote:
       'Elige la reducción {{number}} en el boleto del operador antes de marcar estos signos, o pagarás el múltiple entero.',
+    columns: 'Cada columna es una apuesta.',
     lone: 'Falta otra apuesta',
     row: 'Partido {{position}}, {{homeTeam}} contra {{awayTeam}}: {{signs}}',
     openPrefilled: 'Abrir con estos signos',

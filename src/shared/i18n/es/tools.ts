@@ -29,7 +29,7 @@ export const tools: typeof english = {
     intro:
       'Respeta tus signos y rellena el resto para que los 14 aciertos sean lo más probables con tu presupuesto.',
     budget: 'Presupuesto en euros',
-    belowCost: 'Tus signos ya cuestan {{cost}}. Escribe al menos ese importe.',
+    belowCost: 'El mínimo con tus signos es {{cost}}.',
     overLimit: 'Tus signos superan las {{limit, number}} apuestas sin reducir. Quita antes alguno.',
     nothingToFill: 'Los 14 partidos ya tienen signo. Vacía los que quieras rellenar.',
     preview: 'Signos sugeridos: {{picks}}',
@@ -68,7 +68,7 @@ export const tools: typeof english = {
     saveFailure: 'No se pudo guardar en este teléfono. Libera espacio y vuelve a intentarlo.',
     errors: {
       invalid_line:
-        'La línea {{lineNumber}} no es una apuesta válida. Necesita 14 signos (1, X o 2) y puede acabar con dos goles (0, 1, 2 o M). No se importa nada hasta que la corrijas.',
+        'La línea {{lineNumber}} («{{excerpt}}») no es una apuesta válida. Necesita 14 signos (1, X o 2) y puede acabar con dos goles (0, 1, 2 o M). No se importa nada hasta que la corrijas.',
       bet_limit_exceeded:
         'Con la línea {{lineNumber}} un boleto supera el límite de {{limit, number}} apuestas. Importa menos cada vez.',
       missing_columns:
@@ -88,7 +88,7 @@ export const tools: typeof english = {
     },
   },
   season: {
-    title: 'Balance de temporada',
+    title: 'Balance de la temporada',
     balance: 'Balance',
     spent: 'Gastado',
     won: 'Ganado',
@@ -114,7 +114,7 @@ export const tools: typeof english = {
     section: 'Mantén el control',
     title: 'Límite de gasto mensual',
     off: 'No',
-    thisMonth: '{{amount}} gastados este mes',
+    thisMonth: '{{amount}} este mes',
     intro:
       'Quince te avisa antes de ir al operador con boletos que te hagan superar este importe. Cuenta los boletos que marcas como comprados.',
     field: 'Límite en euros',
