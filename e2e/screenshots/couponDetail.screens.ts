@@ -22,7 +22,10 @@ test('from saving to the prize', async ({ app, admin, page, capture }) => {
 
   await app.getButton(app.t('moreActions')).tap();
   await capture('detail-actions');
-  await page.keyboard.press('Escape');
+  await page
+    .getByRole('button', { name: app.t('close') })
+    .last()
+    .tap();
 
   await publishLiveMatchday(admin);
   await admin.setResult(matchday.id, 10, { state: 'postponed' });

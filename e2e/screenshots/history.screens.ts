@@ -5,26 +5,26 @@ import {
   finishMatches,
   MULTIPLE_PICKS,
   publishClosedMatchday,
+  publishOpenMatchday,
   publishScrutinisedMatchday,
 } from '../support/matchdays';
 import { expect, test } from '../support/screenshotTest';
 
 test('without data', async ({ app, page, capture }) => {
-  const stopHanging = await app.interceptRequests('hang', '/v1/matchdays?');
+  const stopFailing = await app.interceptRequests('fail');
   await app.startOnboarded();
-  await app.openTab('history');
-  await expect(page.getByLabel(app.t('loading')).last()).toBeVisible();
-  await capture('history-loading');
-  await stopHanging();
-
-  const stopFailing = await app.interceptRequests('fail', '/v1/matchdays?');
-  await app.start();
   await app.openTab('history');
   await expect(app.getText(app.t('history:loadFailure'))).toBeVisible();
   await capture('history-error');
 
+  const stopHanging = await app.interceptRequests('hang');
+  await app.start();
+  await app.openTab('history');
+  await expect(page.getByLabel(app.t('loading')).last()).toBeVisible();
+  await capture('history-loading');
+
   await stopFailing();
-  await app.getButton(app.t('retry')).tap();
+  await stopHanging();
   await expect(app.getText(app.t('history:empty.title'))).toBeVisible();
   await capture('history-empty');
 });
@@ -40,6 +40,7 @@ test('with matchdays', async ({ app, admin, capture }) => {
   const past = await publishPast(24, 7);
   await admin.setResult(past.id, 11, { state: 'void', resultSign: 'X' });
   await admin.setPrizes(past.id, buildSamplePrizes(past.number));
+  await publishOpenMatchday(admin, { number: 25 });
   await app.seedCoupons([buildCoupon(past, { picks: MULTIPLE_PICKS, boughtAt: past.closesAt })]);
   await app.startOnboarded();
   await app.openTab('history');

@@ -10,23 +10,23 @@ import {
 import { expect, test } from '../support/screenshotTest';
 
 test('without data', async ({ app, page, capture }) => {
-  const stopHanging = await app.interceptRequests('hang');
-  await app.startOnboarded();
-  await expect(page.getByLabel(app.t('loading'))).toBeVisible();
-  await capture('home-loading');
-  await stopHanging();
-
-  const stopFailing = await app.interceptRequests('fail');
-  await app.start();
-  await expect(app.getText(app.t('loadFailure.title'))).toBeVisible();
-  await capture('home-error');
-
   await app.setAirplaneMode(true);
+  await app.startOnboarded();
   await expect(app.getText(app.t('offline.title'))).toBeVisible();
   await capture('home-offline-first-launch');
 
-  await stopFailing();
+  const stopFailing = await app.interceptRequests('fail');
   await app.setAirplaneMode(false);
+  await expect(app.getText(app.t('loadFailure.message'))).toBeVisible();
+  await capture('home-error');
+
+  const stopHanging = await app.interceptRequests('hang');
+  await app.start();
+  await expect(page.getByLabel(app.t('loading'))).toBeVisible();
+  await capture('home-loading');
+
+  await stopFailing();
+  await stopHanging();
   await expect(app.getText(app.t('matchday:empty.title'))).toBeVisible();
   await capture('home-empty');
 });

@@ -101,6 +101,8 @@ export class AppPage {
     if (!box) throw new Error(`${target} is not visible`);
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 
+    // While Chromium pans, it delays touch moves and may deliver one during the next swipe.
+    const style = await this.page.addStyleTag({ content: '* { touch-action: pan-y; }' });
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
     for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
@@ -109,12 +111,15 @@ export class AppPage {
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
+    await style.evaluate((element) => element.parentNode?.removeChild(element));
   }
 
   /** The app's own files stay available, as those of an installed app do. */
   async setAirplaneMode(isOn: boolean): Promise<void> {
     const pattern = `${this.webUrl}/**`;
     if (isOn) {
+      // Chromium treats a page that no server sent as public, and would keep it from loopback.
+      await this.page.context().grantPermissions(['local-network-access']);
       await this.page.route(pattern, (route) => {
         const file = new URL(route.request().url()).pathname.slice(1) || 'index.html';
         return route.fulfill({ path: path.join(WEB_EXPORT_DIRECTORY, decodeURIComponent(file)) });
