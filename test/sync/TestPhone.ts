@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { AccountRuntime } from '@/features/sync/AccountRuntime';
 import { createApiClient } from '@/shared/api/client';
 import { MINUTE_MS } from '@/shared/time/clock';
@@ -18,7 +16,10 @@ export function createBackend() {
   const clock = { now: Date.parse('2027-01-15T09:00:00Z') };
   const api = createMemoryApi({ getTime: () => clock.now });
   api.admin.publishMatchday(buildPublication({ closingTime: CLOSING_TIME }));
-  return { api, clock, listNames: (email = EMAIL) => getNames(api.coupons.list(email)) };
+  let idCount = 0;
+  // Ids break ties in a list's order, so random ones would make a seeded run unrepeatable.
+  const createId = () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;
+  return { api, clock, createId, listNames: (email = EMAIL) => getNames(api.coupons.list(email)) };
 }
 
 export async function createSignedInPhone(backend, email = EMAIL) {
@@ -35,7 +36,7 @@ export class TestPhone {
 
   constructor(backend) {
     this.backend = backend;
-    this.device = createFakeDevice(backend.api);
+    this.device = createFakeDevice(backend.api, { createId: backend.createId });
     this.launchCount = 0;
   }
 
@@ -114,7 +115,7 @@ export class TestPhone {
 
   save(name, overrides = {}) {
     const content = buildContent({ name, updatedAt: this.advanceClock(), ...overrides });
-    return this.actions.saveCoupon(randomUUID(), content, null);
+    return this.actions.saveCoupon(this.backend.createId(), content, null);
   }
 
   async edit(id, name) {
