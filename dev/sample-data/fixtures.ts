@@ -29,7 +29,9 @@ export function buildRound(teams: string[], round: number): Fixture[] {
   const circle = [...teams.slice(0, 1), ...teams.slice(shift), ...teams.slice(1, shift)];
   return circle.slice(0, teams.length / 2).map((team, index) => {
     const opponent = circle.at(-1 - index) ?? team;
-    return (round + index) % 2 === 0
+    // A team alternates grounds as it moves round the circle; the first team never moves.
+    const parity = index === 0 ? round : index + Math.floor(round / (teams.length - 1));
+    return parity % 2 === 0
       ? { homeTeam: team, awayTeam: opponent }
       : { homeTeam: opponent, awayTeam: team };
   });

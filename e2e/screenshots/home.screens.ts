@@ -17,6 +17,7 @@ test('without data', async ({ app, page, capture }) => {
 
   const stopFailing = await app.interceptRequests('fail');
   await app.setAirplaneMode(false);
+  await app.start();
   await expect(app.getText(app.t('loadFailure.message'))).toBeVisible();
   await capture('home-error');
 
