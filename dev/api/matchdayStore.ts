@@ -86,7 +86,11 @@ export function createMatchdayStore(
     listMatchdays: () =>
       [...storedById.values()]
         .map(addDerivedFields)
-        .sort((first, second) => Date.parse(second.closesAt) - Date.parse(first.closesAt)),
+        .sort(
+          (first, second) =>
+            Date.parse(second.closesAt) - Date.parse(first.closesAt) ||
+            (second.id > first.id ? 1 : -1),
+        ),
 
     publishMatchday(publication) {
       const id = getMatchdayId(publication);
