@@ -81,7 +81,7 @@ export function HandoffSummary({ matchday, coupons, tickets }: HandoffSummaryPro
           message={t('loneBet.message')}
         />
       )}
-      <View>
+      <View className="gap-1">
         <Banner
           tone="link"
           icon="receipt-outline"

@@ -46,12 +46,12 @@ export function TicketRow({
         tone="muted"
         isTabular
         maxFontSizeMultiplier={CELL_FONT_SCALE}
-        className="w-6"
+        className="min-w-6"
       >
         {position}
       </Text>
       {hasTeams && (
-        <Text size="xs" weight="medium" className="flex-1 pr-1">
+        <Text size="xs" weight="medium" className="min-w-0 flex-1 pr-1">
           {position === PLENO_POSITION && (
             <Text size="xs" weight="bold" tone="primary">{`${t('common:pleno')}\n`}</Text>
           )}

@@ -30,6 +30,8 @@ export function BalanceCard({ totals }: { totals: SeasonTotals }): ReactElement 
           weight="heavy"
           tone={getBalanceTone(balanceCents)}
           isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
         >
           {`${balanceCents > 0 ? '+' : ''}${formatMoney(balanceCents)}`}

@@ -6,6 +6,7 @@ import { countBets } from '@/domain/picks';
 import { formatPleno } from '@/domain/results';
 import { PLENO_POSITION, type Pleno } from '@/domain/types';
 import { useCostText } from '@/features/coupons/couponText';
+import { PlenoToggles } from '@/features/editor/PlenoToggles';
 import { parseMatchdayId } from '@/features/matchday/matchdayId';
 import { Banner } from '@/shared/components/feedback/Banner';
 import { Card } from '@/shared/components/ui/Card';
@@ -13,7 +14,6 @@ import { Chip } from '@/shared/components/ui/Chip';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
 import { Text } from '@/shared/components/ui/Text';
 
-import { PlenoQuestion } from './PlenoQuestion';
 import { useDescribeBets } from './useDescribeBets';
 import type { ImportEntry } from './useImportPreview';
 
@@ -69,7 +69,16 @@ export function ImportPreviewCard({
         />
       )}
       {!coupon.pleno && plenoMatch && (
-        <PlenoQuestion match={plenoMatch} pleno={chosenPleno} onChange={onChangePleno} />
+        <View className="gap-2 border-t border-elevated pt-3">
+          <Text size="sm" tone="warning">
+            {t('import.plenoQuestion')}
+          </Text>
+          <PlenoToggles
+            match={plenoMatch}
+            pleno={chosenPleno}
+            onToggle={(side, goals) => onChangePleno({ ...chosenPleno, [side]: goals })}
+          />
+        </View>
       )}
     </Card>
   );

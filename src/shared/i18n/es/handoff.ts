@@ -34,7 +34,7 @@ export const handoff: typeof english = {
   copy: 'Copiar',
   copied: 'Signos copiados',
   copyFailure: 'No se pudieron copiar los signos',
-  open: 'Abrir la web del operador',
+  open: 'Ir al operador',
   markBought: 'Marcar como comprado',
   marked_one: 'Marcado como comprado',
   marked_other: '{{count}} boletos marcados como comprados',

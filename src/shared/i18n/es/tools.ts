@@ -112,7 +112,7 @@ export const tools: typeof english = {
   },
   limit: {
     section: 'Mantén el control',
-    title: 'Límite de gasto mensual',
+    title: 'Límite mensual',
     off: 'No',
     thisMonth: '{{amount}} este mes',
     intro:
