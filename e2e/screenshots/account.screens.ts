@@ -18,7 +18,7 @@ test('account of a guest', async ({ app, capture }) => {
   await capture('account-language');
   await closeSheet(app);
 
-  await app.getButton(`${app.t('account:age.title')}, `).tap();
+  await app.getButton(new RegExp(`^${app.t('account:age.title')},`)).tap();
   await capture('account-age');
   await app.getButton(app.t('account:age.no')).tap();
   await expect(app.getText(app.t('account:profile.minor'))).toBeVisible();
