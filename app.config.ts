@@ -20,6 +20,12 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // Expo's template requests these, and the app uses none.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

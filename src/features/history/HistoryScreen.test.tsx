@@ -76,6 +76,15 @@ it('shows prizes that are published while it is open', async () => {
   expect(screen.getByText('€612,408.50')).toBeOnTheScreen();
 });
 
+it('adds a matchday that is published and played while it is open', async () => {
+  const { api, device } = setUpApp();
+  await openHistory(device);
+
+  act(() => publishPastMatchday(api));
+
+  expect(await screen.findByText('Matchday 22')).toBeOnTheScreen();
+});
+
 it('filters by season', async () => {
   const { api, device } = setUpApp();
   publishPastMatchday(api);

@@ -6,12 +6,13 @@ import { Screen } from '@/shared/components/layout/Screen';
 import { FilterPills } from '@/shared/components/ui/FilterPills';
 
 import { HistoryList } from './HistoryList';
-import { useHistory } from './useHistory';
+import { useHistory, useHistoryInvalidation } from './useHistory';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation(['history', 'common']);
   const [season, setSeason] = useState<string | null>(null);
   const seasons = useHistory(null).data?.pages[0]?.seasons ?? [];
+  useHistoryInvalidation();
 
   return (
     <Screen>

@@ -34,7 +34,7 @@ export function Banner({
       aria-live="polite"
       className={`min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 rounded-control border px-3 ${TONE_CLASSES[tone]} ${className}`}
     >
-      <View className="shrink grow basis-44 flex-row items-center gap-2.5 py-2.5">
+      <View className="shrink grow basis-52 flex-row items-center gap-2.5 py-2.5">
         <Icon name={icon} size={18} tone={tone} />
         <View className="flex-1 gap-0.5">
           <Text size="sm" weight="semibold" tone={tone}>

@@ -12,6 +12,8 @@ interface RowContentProps {
   icon: IconName;
   title: string;
   description?: string;
+  /** Shown at the right, or below the title where both do not fit. */
+  value?: string;
   /** The icon tile's colour; `error` also colours the title. */
   tone?: TintTone;
   isDisabled?: boolean;
@@ -21,6 +23,7 @@ function RowContent({
   icon,
   title,
   description,
+  value,
   tone = 'primary',
   isDisabled = false,
 }: RowContentProps): ReactElement {
@@ -33,9 +36,16 @@ function RowContent({
         <Icon name={icon} size={18} tone={isDisabled ? 'disabled' : tone} />
       </View>
       <View className="flex-1">
-        <Text weight="medium" tone={isDisabled ? 'disabled' : titleTone}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text weight="medium" tone={isDisabled ? 'disabled' : titleTone} className="shrink">
+            {title}
+          </Text>
+          {value ? (
+            <Text size="sm" tone="muted" className="shrink">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text size="xs" tone="muted">
             {description}
@@ -47,22 +57,17 @@ function RowContent({
 }
 
 export interface ListRowProps extends RowContentProps {
-  value?: string;
   /** Replaces the chevron; null shows nothing. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
-export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactElement {
+export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactElement {
   const chevron = onPress && <Icon name="chevron-forward" size={18} tone="muted" />;
   const children = (
     <>
       <RowContent {...content} />
-      {value ? (
-        <Text size="sm" tone="muted" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      ) : null}
+
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -71,7 +76,7 @@ export function ListRow({ value, trailing, onPress, ...content }: ListRowProps):
   return (
     <Pressable
       role="button"
-      aria-label={value ? `${content.title}, ${value}` : content.title}
+      aria-label={content.value ? `${content.title}, ${content.value}` : content.title}
       accessibilityHint={content.description}
       disabled={content.isDisabled}
       onPress={() => onPress()}

@@ -42,7 +42,7 @@ export const common: typeof english = {
   },
   crash: {
     title: 'Algo ha salido mal',
-    message: 'Tus boletos guardados siguen a salvo en este teléfono.',
+    message: 'Tus boletos guardados siguen a salvo en este móvil.',
   },
   officialCompanion:
     'Compañera oficial de la liga nacional de fútbol y del operador estatal de loterías.',

@@ -16,7 +16,7 @@ export const coupons: typeof english = {
   },
   unreadable_one: 'No se pudo leer un boleto',
   unreadable_other: 'No se pudieron leer {{count}} boletos',
-  missing: { title: 'Este boleto ya no está', message: 'Se eliminó aquí o en otro teléfono.' },
+  missing: { title: 'Este boleto ya no está', message: 'Se eliminó aquí o en otro móvil.' },
   status: {
     saved: 'Guardado',
     bought: 'Comprado',
