@@ -2,7 +2,8 @@ use axum::Router;
 use axum::http::StatusCode;
 use axum::middleware::{from_fn, from_fn_with_state};
 use tower::ServiceBuilder;
-use tower_http::compression::CompressionLayer;
+use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
+use tower_http::compression::{CompressionLayer, CompressionLevel};
 use tower_http::trace::TraceLayer;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
@@ -23,7 +24,12 @@ pub fn build_router(state: &AppState) -> Router {
     let layers = ServiceBuilder::new()
         .layer(TraceLayer::new_for_http().make_span_with(middleware::create_request_span))
         .layer(middleware::build_cors_layer(&state.config.cors_origins))
-        .layer(CompressionLayer::new())
+        .layer(
+            CompressionLayer::new()
+                .quality(CompressionLevel::Fastest)
+                // A smaller body fits one packet anyway, and each gzip encoder is costly to set up.
+                .compress_when(DefaultPredicate::new().and(SizeAbove::new(1024))),
+        )
         .layer(from_fn(middleware::record_request))
         .layer(from_fn_with_state(
             state.config.request_timeout,

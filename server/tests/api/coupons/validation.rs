@@ -95,6 +95,10 @@ async fn invalid_field_is_named_and_nothing_is_stored() {
         ("name", json!({ "name": "a\0" })),
         ("matchdayId", json!({ "matchdayId": "2026-27-1\0" })),
         ("updatedAt", json!({ "updatedAt": "2026-11-21T14:00:00" })),
+        (
+            "createdAt",
+            json!({ "createdAt": "2999-12-31T23:00:00-05:00" }),
+        ),
         ("baseRevision", json!({ "baseRevision": -1 })),
     ];
 
