@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { DAY_MS } from '../../dev/sample-data/publication';
 import { openEditor } from '../support/editor';
@@ -18,15 +18,15 @@ test.use({ reducedMotion: 'reduce' });
 /** Checks the screen against WCAG 2.2 AA once `readyText` is on it. */
 async function expectAccessible(app, readyText: string) {
   await expect(app.getText(readyText)).toBeVisible();
-  const listViolations = async () => {
-    const { violations } = await new AxeBuilder({ page: app.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      // These two concern a hardware keyboard and pinch zoom in a web page, not a phone app.
-      .disableRules(['scrollable-region-focusable', 'meta-viewport'])
-      .analyze();
-    return violations.map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html}`);
-  };
-  expect.soft(await listViolations(), `screen with "${readyText}"`).toEqual([]);
+  const { passes, violations } = await new AxeBuilder({ page: app.page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // These two concern a hardware keyboard and pinch zoom in a web page, not a phone app.
+    .disableRules(['scrollable-region-focusable', 'meta-viewport'])
+    .analyze();
+
+  const findings = violations.map(({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0].html}`);
+  expect.soft(findings, `screen with "${readyText}"`).toEqual([]);
+  expect(passes.map(({ id }) => id)).toContain('aria-allowed-attr');
 }
 
 test('onboarding is accessible', async ({ app }) => {
@@ -56,6 +56,26 @@ test('filling and validating a coupon is accessible', async ({ app, admin }) => 
   await expectAccessible(app, 'Best category reachable');
   await app.getButton('Validate with operator').tap();
   await expectAccessible(app, 'Play responsibly');
+});
+
+test('the player tools are accessible', async ({ app, admin }) => {
+  const matchday = await publishOpenMatchday(admin);
+  await importSampleLeague(admin);
+  await app.seedCoupons([buildCoupon(matchday, { boughtAt: matchday.publishedAt })]);
+  await app.startOnboarded();
+  await openEditor(app, 'multiple');
+  await app.getButton('Smart fill').tap();
+  await expectAccessible(app, 'Budget in euros');
+
+  await app.start();
+  await openEditor(app, 'multiple');
+  await app.getButton('Import bets').tap();
+  await expectAccessible(app, 'One bet a line');
+
+  await app.start();
+  await app.openTab('coupons');
+  await app.getButton('Season totals').tap();
+  await expectAccessible(app, 'Balance');
 });
 
 test('following coupons and history is accessible', async ({ app, admin }) => {
