@@ -15,6 +15,8 @@ import type { ServerAddresses } from '../../dev/entry/serverAddresses';
 import { WEB_EXPORT_DIRECTORY } from '../../dev/stack/expo';
 
 const SWIPE_STEP_COUNT = 10;
+/** A finger that lifts while it moves starts a fling, and Chromium ignores the tap that ends one. */
+const SWIPE_REST_MS = 150;
 
 type Tab = 'matchday' | 'coupons' | 'history' | 'account';
 
@@ -109,6 +111,7 @@ export class AppPage {
       const point = { ...start, x: start.x + (distanceX * step) / SWIPE_STEP_COUNT };
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     }
+    await this.page.waitForTimeout(SWIPE_REST_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
     await style.evaluate((element) => element.parentNode?.removeChild(element));
