@@ -45,6 +45,7 @@ const config: ExpoConfig = {
   extra: {
     apiUrl: process.env.QUINCE_API_URL,
     operatorUrlTemplate: process.env.QUINCE_OPERATOR_URL_TEMPLATE,
+    privacyPolicyUrl: process.env.QUINCE_PRIVACY_POLICY_URL,
   },
 };
 

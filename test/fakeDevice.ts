@@ -78,6 +78,7 @@ export function createFakeDevice(api, overrides = {}) {
       deviceLocale: 'en-GB',
       appVersion: '1.0.0',
       operatorUrlTemplate: null,
+      privacyPolicyUrl: null,
       ...overrides,
     },
   };

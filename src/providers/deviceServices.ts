@@ -83,5 +83,6 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceLocale: getLocales()[0].languageTag,
     appVersion: Constants.expoConfig?.version ?? '',
     operatorUrlTemplate: readConfigValue('operatorUrlTemplate'),
+    privacyPolicyUrl: readConfigValue('privacyPolicyUrl'),
   };
 }

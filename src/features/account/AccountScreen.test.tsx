@@ -171,3 +171,13 @@ describe('with a pending coupon in airplane mode', () => {
     expect(api.coupons.list(EMAIL)).toHaveLength(1);
   });
 });
+
+it('opens the privacy policy that the build names', async () => {
+  const { device } = setUpApp({ services: { privacyPolicyUrl: 'https://example.com/privacy' } });
+  await launchApp(device);
+  await openTab('Account');
+
+  await press('Privacy policy');
+
+  expect(device.services.openBrowser).toHaveBeenCalledWith('https://example.com/privacy');
+});

@@ -13,6 +13,7 @@ import { ListRow } from '@/shared/components/ui/ListRow';
 import { ResponsiblePlay } from '@/shared/components/ui/ResponsiblePlay';
 import { Text } from '@/shared/components/ui/Text';
 import { useServices } from '@/shared/services/context';
+import { useOpenPage } from '@/shared/services/useOpenPage';
 import { useSession } from '@/state/session';
 import { useIsAdult } from '@/state/settings';
 
@@ -26,7 +27,8 @@ import { SyncSection } from './SyncSection';
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useNavigation();
-  const { appVersion } = useServices();
+  const { appVersion, privacyPolicyUrl } = useServices();
+  const openPage = useOpenPage();
   const { account } = useSession();
   const isAdult = useIsAdult();
   const { retry } = useSync();
@@ -59,6 +61,14 @@ export function AccountScreen(): ReactElement {
               title={t('tutorial')}
               onPress={() => navigation.navigate('Tutorial')}
             />
+            {privacyPolicyUrl !== null && (
+              <ListRow
+                icon="lock-closed-outline"
+                tone="secondary"
+                title={t('privacyPolicy')}
+                onPress={() => void openPage(privacyPolicyUrl)}
+              />
+            )}
             <ListRow
               icon="information-circle-outline"
               tone="muted"

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { applyLiveScores, scoreCoupon } from '@/domain/scoring';
 import { ROW_COUNT } from '@/domain/types';
@@ -8,12 +8,10 @@ import { useMatchdayLoadState } from '@/features/matchday/hooks';
 import { isMatchInPlay } from '@/features/matchday/matchdayStatus';
 import { MatchdayStatusChip } from '@/features/matchday/MatchdayStatusChip';
 import { SyncChip } from '@/features/sync/SyncChip';
-import { PrizeChanceSheet } from '@/features/tools/PrizeChanceSheet';
-import { usePrizeChanceText } from '@/features/tools/usePrizeChanceText';
+import { PrizeChanceButton } from '@/features/tools/PrizeChanceButton';
 import type { Matchday } from '@/shared/api/types';
 import { useUpdateTime } from '@/shared/components/feedback/LoadState';
 import { Divider, HeroCard } from '@/shared/components/ui/Card';
-import { Icon } from '@/shared/components/ui/Icon';
 import { SignStrip } from '@/shared/components/ui/SignStrip';
 import { Text } from '@/shared/components/ui/Text';
 import type { StoredCoupon } from '@/state/coupons';
@@ -25,43 +23,6 @@ export interface ScoredCouponProps {
   coupon: StoredCoupon;
   matchday: Matchday;
   progress: CouponProgress;
-}
-
-function ChanceFigure({
-  coupon,
-  matchday,
-}: Omit<ScoredCouponProps, 'progress'>): ReactElement | null {
-  const { t } = useTranslation('editor');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const bets = { matchday, picks: coupon.picks, pleno: coupon.pleno, columns: coupon.columns };
-  const chanceText = usePrizeChanceText(bets);
-  if (chanceText === null) return null;
-
-  return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={`${t('chance')}, ${chanceText}`}
-        onPress={() => setIsSheetVisible(true)}
-        className="min-h-11 flex-1 items-end justify-end active:opacity-60"
-      >
-        <Text size="xs" tone="muted" className="text-right">
-          {t('chance')}
-        </Text>
-        <View className="flex-row items-center gap-1">
-          <Icon name="information-circle-outline" size={16} tone="muted" />
-          <Text weight="bold" tone="primary">
-            {chanceText}
-          </Text>
-        </View>
-      </Pressable>
-      <PrizeChanceSheet
-        {...bets}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
-  );
 }
 
 export function ScoreCard({ coupon, matchday, progress }: ScoredCouponProps): ReactElement {
@@ -98,7 +59,13 @@ export function ScoreCard({ coupon, matchday, progress }: ScoredCouponProps): Re
             {category ? t(`common:categories.${category}`) : t('noCategory')}
           </Text>
         </View>
-        <ChanceFigure coupon={coupon} matchday={matchday} />
+        <PrizeChanceButton
+          matchday={matchday}
+          picks={coupon.picks}
+          pleno={coupon.pleno}
+          columns={coupon.columns}
+          className="flex-1 items-end justify-end"
+        />
       </View>
     </HeroCard>
   );

@@ -11,12 +11,14 @@ import { SectionTitle } from '@/shared/components/layout/Section';
 import { Button } from '@/shared/components/ui/Button';
 import { Pill } from '@/shared/components/ui/Pill';
 import { useServices } from '@/shared/services/context';
+import { useOpenPage } from '@/shared/services/useOpenPage';
 import type { StoredCoupon } from '@/state/coupons';
 
 import { HandoffSummary } from './HandoffSummary';
 import { TicketCard } from './TicketCard';
 import { formatTicketsText } from './ticketText';
-import { OPERATOR_URL, useOpenOperatorPage } from './useOpenOperatorPage';
+
+const OPERATOR_URL = 'https://juegos.loteriasyapuestas.es/jugar/la-quiniela/apuesta/';
 
 interface HandoffTicketsProps {
   matchday: Matchday;
@@ -33,7 +35,7 @@ export function HandoffTickets({
   const { t } = useTranslation(['handoff', 'common']);
   const { clipboard, operatorUrlTemplate } = useServices();
   const showToast = useToast();
-  const openOperatorPage = useOpenOperatorPage();
+  const openPage = useOpenPage();
   const tickets = groupOperatorTickets(coupons.filter(({ boughtAt }) => boughtAt === null));
 
   // One link can pre-fill one ticket; with several, each card has its own.
@@ -76,7 +78,7 @@ export function HandoffTickets({
         <Button
           icon="open-outline"
           label={t('open')}
-          onPress={() => openOperatorPage(prefilledUrl || OPERATOR_URL)}
+          onPress={() => openPage(prefilledUrl || OPERATOR_URL)}
         />
         <Button
           variant="secondary"

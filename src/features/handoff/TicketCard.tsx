@@ -16,10 +16,10 @@ import { Chip } from '@/shared/components/ui/Chip';
 import { Text } from '@/shared/components/ui/Text';
 import { useFormatters } from '@/shared/i18n/formatters';
 import { useServices } from '@/shared/services/context';
+import { useOpenPage } from '@/shared/services/useOpenPage';
 
 import { type TicketCell, TicketRow } from './TicketRow';
 import { describeTicket } from './ticketText';
-import { useOpenOperatorPage } from './useOpenOperatorPage';
 
 /** A multiple shows 1, X and 2 with its picks marked; a simple ticket shows one cell a column. */
 function listRowCells(ticket: OperatorTicket, rowIndex: number): TicketCell[] {
@@ -45,7 +45,7 @@ export function TicketCard({ ticket, ticketNumber, matchday }: TicketCardProps):
   const { t } = useTranslation(['handoff', 'common']);
   const { formatMoney } = useFormatters();
   const { operatorUrlTemplate } = useServices();
-  const openOperatorPage = useOpenOperatorPage();
+  const openPage = useOpenPage();
   const prefilledUrl =
     operatorUrlTemplate && fillOperatorUrl(operatorUrlTemplate, ticket, matchday.number);
   const plenoCells = [ticket.pleno.home, ticket.pleno.away].map((text) => ({
@@ -95,7 +95,7 @@ export function TicketCard({ ticket, ticketNumber, matchday }: TicketCardProps):
           variant="secondary"
           icon="open-outline"
           label={t('ticket.openPrefilled')}
-          onPress={() => openOperatorPage(prefilledUrl)}
+          onPress={() => openPage(prefilledUrl)}
           className="m-3"
         />
       ) : null}

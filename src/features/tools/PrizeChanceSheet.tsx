@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PrizeChances } from '@/domain/prizeChances';
 import { PRIZE_CATEGORIES, type PrizeCategory } from '@/domain/types';
 import { BottomSheet } from '@/shared/components/layout/BottomSheet';
 import { Card, HeroCard } from '@/shared/components/ui/Card';
@@ -10,7 +11,7 @@ import { Text } from '@/shared/components/ui/Text';
 
 import { Note } from './Note';
 import { useFormatChance } from './useFormatChance';
-import { type PrizeChanceInput, usePrizeChances } from './usePrizeChances';
+
 import { ValueRow } from './ValueRow';
 
 interface CategoryRowProps {
@@ -43,11 +44,9 @@ function CategoryRow({ category, probability, isEstimate }: CategoryRowProps): R
   );
 }
 
-function PrizeChanceDetails(input: PrizeChanceInput): ReactElement {
+function PrizeChanceDetails({ chances }: { chances: PrizeChances }): ReactElement {
   const { t } = useTranslation('tools');
   const formatChance = useFormatChance();
-  const chances = usePrizeChances(input);
-  if (!chances) return <Text tone="muted">{t('chance.incomplete')}</Text>;
 
   const { byCategory, isEstimate, equalThirdsRowCount, isPlenoUniform } = chances;
   return (
@@ -79,7 +78,8 @@ function PrizeChanceDetails(input: PrizeChanceInput): ReactElement {
   );
 }
 
-interface PrizeChanceSheetProps extends PrizeChanceInput {
+interface PrizeChanceSheetProps {
+  chances: PrizeChances;
   isVisible: boolean;
   onClose(): void;
 }
@@ -87,12 +87,12 @@ interface PrizeChanceSheetProps extends PrizeChanceInput {
 export function PrizeChanceSheet({
   isVisible,
   onClose,
-  ...input
+  chances,
 }: PrizeChanceSheetProps): ReactElement {
   const { t } = useTranslation('tools');
   return (
     <BottomSheet isVisible={isVisible} title={t('chance.title')} onClose={onClose}>
-      <PrizeChanceDetails {...input} />
+      <PrizeChanceDetails chances={chances} />
     </BottomSheet>
   );
 }

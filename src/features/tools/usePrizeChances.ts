@@ -10,16 +10,16 @@ export interface PrizeChanceInput extends Pick<Bets, 'picks' | 'columns'> {
   pleno: { home: PlenoGoals | null; away: PlenoGoals | null };
 }
 
-/** Null while a row is empty. The work is deferred, so that a toggle is drawn first. */
+/** Null at first and while a row is empty: the work waits until a screen, toggle or goal is drawn. */
 export function usePrizeChances(input: PrizeChanceInput): PrizeChances | null {
-  const { matchday } = input;
+  const matchday = useDeferredValue<Matchday | null>(input.matchday, null);
   const { home, away } = input.pleno;
   const picks = useDeferredValue(input.picks);
   const columns = useDeferredValue(input.columns);
-  const probabilities = useProbabilities(matchday.id);
+  const probabilities = useProbabilities(input.matchday.id);
 
   return useMemo(() => {
-    if (picks.includes('')) return null;
+    if (!matchday || picks.includes('')) return null;
     const pleno = home && away && { home, away };
     return calculatePrizeChances({ picks, columns, pleno }, matchday, probabilities);
   }, [picks, columns, home, away, matchday, probabilities]);

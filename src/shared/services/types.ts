@@ -55,4 +55,5 @@ export interface Services {
   deviceLocale: string;
   appVersion: string;
   operatorUrlTemplate: string | null;
+  privacyPolicyUrl: string | null;
 }

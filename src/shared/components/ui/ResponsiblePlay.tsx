@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useServices } from '../../services/context';
-import { useToast } from '../feedback/Toast';
+import { useOpenPage } from '../../services/useOpenPage';
 import { CELL_FONT_SCALE, Text } from './Text';
 
 const HELP_HOST = 'jugarbien.es';
@@ -11,14 +10,7 @@ const HELP_HOST = 'jugarbien.es';
 /** "+18", "Play responsibly" and the link to the public help site. */
 export function ResponsiblePlay(): ReactElement {
   const { t } = useTranslation();
-  const { openBrowser } = useServices();
-  const showToast = useToast();
-
-  const openHelpSite = (): void => {
-    openBrowser(`https://www.${HELP_HOST}/`).catch(() =>
-      showToast({ message: t('browserFailure'), tone: 'error' }),
-    );
-  };
+  const openPage = useOpenPage();
 
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-2">
@@ -32,7 +24,7 @@ export function ResponsiblePlay(): ReactElement {
       </Text>
       <Pressable
         role="link"
-        onPress={openHelpSite}
+        onPress={() => void openPage(`https://www.${HELP_HOST}/`)}
         className="min-h-11 justify-center active:opacity-70"
       >
         <Text size="xs" weight="semibold" tone="link">

@@ -7,6 +7,7 @@ export const account = {
   },
   notifications: 'Notifications',
   tutorial: 'Tutorial',
+  privacyPolicy: 'Privacy policy',
   version: 'Version',
   selected: 'Selected',
   profile: {

@@ -28,7 +28,6 @@ export const editor = {
   },
   reduced: 'reduced',
   reductionUnused: "The reduction doesn't fit these picks: full price",
-  chance: 'Chance of a prize',
   imported: {
     title: 'Imported bets',
     message: 'Their signs are fixed. You can change the Pleno and the name.',

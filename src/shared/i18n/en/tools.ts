@@ -19,7 +19,6 @@ export const tools = {
     plenoNote: 'Each of the 16 Pleno al 15 results counts as equally likely.',
     method:
       "Worked out from the matchday's percentages and the results so far. It is a game of chance, and the lowest categories sometimes pay nothing.",
-    incomplete: 'Pick a sign for all 14 matches to see your chances.',
   },
   smartFill: {
     title: 'Smart fill',

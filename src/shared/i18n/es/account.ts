@@ -9,6 +9,7 @@ export const account: typeof english = {
   },
   notifications: 'Notificaciones',
   tutorial: 'Tutorial',
+  privacyPolicy: 'Política de privacidad',
   version: 'Versión',
   selected: 'Elegido',
   profile: {

@@ -30,7 +30,6 @@ export const editor: typeof english = {
   },
   reduced: 'reducida',
   reductionUnused: 'La reducción no encaja con estos signos: precio completo',
-  chance: 'Probabilidad de premio',
   imported: {
     title: 'Apuestas importadas',
     message: 'Sus signos son fijos. Puedes cambiar el Pleno y el nombre.',

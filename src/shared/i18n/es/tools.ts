@@ -22,7 +22,6 @@ export const tools: typeof english = {
     plenoNote: 'Los 16 resultados del Pleno al 15 cuentan como igual de probables.',
     method:
       'Calculada con los porcentajes de la jornada y los resultados hasta ahora. Es un juego de azar, y las categorías más bajas a veces se quedan sin premio.',
-    incomplete: 'Marca un signo en los 14 partidos para ver tus probabilidades.',
   },
   smartFill: {
     title: 'Relleno inteligente',
