@@ -62,8 +62,7 @@ test('acceptance check 11: a swipe-deleted coupon leaves the list and the server
 
   await app.openTab('coupons');
   await app.swipe(app.getButton(/^Office pool/), -160);
-  // Chromium sends no click for a touch that closely follows a swipe, so this one uses the mouse.
-  await app.getButton('Delete Office pool').click();
+  await app.getButton('Delete Office pool').tap();
   await app.getButton(/^Delete$/).tap();
 
   await expect(app.getText('Office pool')).toBeHidden();
