@@ -81,10 +81,7 @@ async fn get_matchday(
     Path(id): Path<String>,
     request: Request,
 ) -> ApiResult<Response> {
-    let snapshot = state.cache.load_snapshot();
-    let entry = snapshot
-        .find_entry(&id)
-        .ok_or_else(|| ApiError::not_found(format!("matchday {id} does not exist")))?;
+    let entry = state.cache.require_entry(&id)?;
     Ok(entry.body.to_response(request.headers()))
 }
 
