@@ -1,4 +1,5 @@
-import { DAY_MS } from '../sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
 import { ProblemError } from './responses';
 import type { Schemas } from './types';
 

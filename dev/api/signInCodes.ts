@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../sample-data/publication';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/shared/time/clock';
+
 import type { ApiContext } from './context';
 import { createFieldError, ProblemError } from './responses';
 

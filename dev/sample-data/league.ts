@@ -1,6 +1,7 @@
+import { DAY_MS } from '@/shared/time/clock';
+
 import type { Matchday } from '../api/types';
 import { buildRound, FIRST_DIVISION_TEAMS, type Fixture, SECOND_DIVISION_TEAMS } from './fixtures';
-import { DAY_MS } from './publication';
 import { createRandom } from './random';
 
 const DIVISIONS = { SP1: FIRST_DIVISION_TEAMS, SP2: SECOND_DIVISION_TEAMS };

@@ -1,9 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@/shared/time/clock';
+
 import { getMatchdayId, type Publication } from '../api/types';
 import { buildFixtures } from './fixtures';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 /** Minutes from closing to each kick-off: with a 14:00 close, the league's slots over two days. */
 const WEEKEND_KICKOFF_OFFSETS = [

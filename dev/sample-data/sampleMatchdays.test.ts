@@ -1,5 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@/shared/time/clock';
+
 import { createMemoryApi } from '../api/memoryApi';
-import { DAY_MS, MINUTE_MS } from './publication';
 import { enterScores, kickOffSampleOnSale, publishSamples } from './sampleMatchdays';
 
 const START_TIME = Date.parse('2027-01-13T18:05:00Z');

@@ -1,12 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '@/shared/time/clock';
+
 import type { Matchday, MatchdayAdmin, Publication } from '../api/types';
 import { buildFixtures } from './fixtures';
-import {
-  buildPublication,
-  DAY_MS,
-  getNextSaturdayClosingTime,
-  getSeason,
-  MINUTE_MS,
-} from './publication';
+import { buildPublication, getNextSaturdayClosingTime, getSeason } from './publication';
 import { buildSamplePrizes } from './results';
 import { hasEnded, MATCH_MINUTES, simulateMatch } from './simulation';
 

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@/shared/time/clock';
+
 import type { Match, Matchday, ResultInput } from '../api/types';
-import { MINUTE_MS } from './publication';
 import { createRandom } from './random';
 
 /** Sample matches are short, so that a goal comes every minute or two. */

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { DAY_MS } from '../../dev/sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
 import { openEditor } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import {

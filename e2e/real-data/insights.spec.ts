@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { buildPublication, DAY_MS } from '../../dev/sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
+import { buildPublication } from '../../dev/sample-data/publication';
 import { unwrapData } from '../../dev/stack/adminClient';
 import { expect, test } from '../support/fixtures';
 import { publishRealMatchdays, readRealMatchdays, resolveDataPath } from './realData';

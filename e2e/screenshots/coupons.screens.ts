@@ -1,4 +1,5 @@
-import { DAY_MS } from '../../dev/sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
 import { openEditor, togglePicks } from '../support/editor';
 import {
   buildCoupon,

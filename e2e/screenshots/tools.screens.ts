@@ -1,7 +1,7 @@
 import { derivePicks } from '@/domain/picks';
 import { SIGNS, type CouponContent } from '@/domain/types';
+import { DAY_MS } from '@/shared/time/clock';
 
-import { DAY_MS } from '../../dev/sample-data/publication';
 import { createRandom } from '../../dev/sample-data/random';
 import type { AppPage } from '../support/AppPage';
 import {

@@ -1,10 +1,10 @@
 import { SIGNS, type CouponContent } from '@/domain/types';
+import { DAY_MS } from '@/shared/time/clock';
 
 import type { Matchday } from '../../dev/api/types';
 import { buildLeagueCsv } from '../../dev/sample-data/league';
 import {
   buildPublication,
-  DAY_MS,
   getNextSaturdayClosingTime,
   type PublicationOptions,
 } from '../../dev/sample-data/publication';

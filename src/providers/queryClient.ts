@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistQueryClientOptions,
@@ -27,13 +28,26 @@ function keepFirstPage(data: { pages?: unknown[]; pageParams?: unknown[] }): unk
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
+/** A failed refresh belongs to this launch: the next one starts from the data alone. */
+function serializeCache(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
 function getPersistOptions(
   queryClient: QueryClient,
   services: Services,
 ): PersistQueryClientOptions {
   return {
     queryClient,
-    persister: createAsyncStoragePersister({ storage: services.storage, key: 'quince:v1:queries' }),
+    persister: createAsyncStoragePersister({
+      storage: services.storage,
+      key: 'quince:v1:queries',
+      serialize: serializeCache,
+    }),
     buster: services.appVersion,
     maxAge: PERSISTED_QUERY_MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: isQueryPersisted, serializeData: keepFirstPage },

@@ -1,9 +1,7 @@
+import { DAY_MS } from '@/shared/time/clock';
+
 import type { Matchday } from '../../dev/api/types';
-import {
-  buildPublication,
-  DAY_MS,
-  type PublicationOptions,
-} from '../../dev/sample-data/publication';
+import { buildPublication, type PublicationOptions } from '../../dev/sample-data/publication';
 import { buildFinalResult, buildPrizes } from '../../dev/sample-data/results';
 import { waitUntil } from '../../dev/stack/waitUntil';
 import { BACKENDS, type Backend } from './backends';

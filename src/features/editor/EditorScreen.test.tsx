@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
+import { buildPublication } from '../../../dev/sample-data/publication';
 import {
   getSignToggle,
   openEditor,

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
+import { DAY_MS } from '@/shared/time/clock';
+
+import { buildPublication } from '../../../dev/sample-data/publication';
 import { buildFinalResult, buildPrizes } from '../../../dev/sample-data/results';
 import {
   advanceTime,

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPublication, DAY_MS, HOUR_MS } from '../../../dev/sample-data/publication';
+import { DAY_MS, HOUR_MS } from '@/shared/time/clock';
+
+import { buildPublication } from '../../../dev/sample-data/publication';
 import {
   advanceTime,
   CLOSING_TIME,
@@ -14,6 +16,7 @@ import {
 } from '../../../test/renderApp';
 
 const answerWithServerError = () => new Response('', { status: 500 });
+const neverAnswer = () => new Promise(() => {});
 
 it('shows the jackpot, the closing time and the 15 matches', async () => {
   const { device } = setUpApp();
@@ -105,6 +108,33 @@ describe('without the server', () => {
     expect(screen.getByText('Offline · last updated 10:00')).toBeOnTheScreen();
   });
 
+  it('shows no error between a reconnection and its response', async () => {
+    const { device } = setUpApp();
+    await launchApp(device);
+    act(() => device.setAirplaneMode(true));
+    await restartApp(device);
+
+    device.handleRequest = neverAnswer;
+    act(() => device.setAirplaneMode(false));
+    await advanceTime();
+
+    expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+  });
+
+  it("does not show the last launch's error while loading", async () => {
+    const { device } = setUpApp();
+    await launchApp(device);
+    device.handleRequest = answerWithServerError;
+    await restartApp(device);
+    await screen.findByText("Couldn't load matchday — retry");
+
+    device.handleRequest = neverAnswer;
+    await restartApp(device);
+
+    expect(screen.getByText('€2,400,000')).toBeOnTheScreen();
+    expect(screen.queryByText("Couldn't load matchday — retry")).toBeNull();
+  });
+
   it('keeps the cached matchday beside a server error', async () => {
     const { device } = setUpApp();
     await launchApp(device);
@@ -118,7 +148,7 @@ describe('without the server', () => {
 
   it('ends a request that never answers in the error state', async () => {
     const { device } = setUpApp();
-    device.handleRequest = () => new Promise(() => {});
+    device.handleRequest = neverAnswer;
     await launchApp(device);
 
     await advanceTime(32_000);

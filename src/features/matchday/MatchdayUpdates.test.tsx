@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../../dev/sample-data/publication';
+import { MINUTE_MS } from '@/shared/time/clock';
+
 import { buildFinalResult, buildPrizes } from '../../../dev/sample-data/results';
 import {
   advanceTime,

@@ -62,8 +62,9 @@ export function useMatchday(id: string): Matchday | undefined {
 export function useMatchdayLoadState(id: string): LoadState {
   const current = useCurrentIdsQuery();
   const own = useQuery(useMatchdayQueryOptions()(id));
-  const { isError, isFetching, refetch } = own.data && current.data?.includes(id) ? current : own;
-  return { isError, isFetching, refetch, dataUpdatedAt: own.dataUpdatedAt };
+  const { isError, error, isFetching, refetch } =
+    own.data && current.data?.includes(id) ? current : own;
+  return { isError, error, isFetching, refetch, dataUpdatedAt: own.dataUpdatedAt };
 }
 
 /** On sale, in play and last finished, by closing time. Undefined before the first load. */

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SECOND_MS } from '@/shared/time/clock';
+import { DAY_MS } from '@/shared/time/clock';
 
-import { buildPublication, DAY_MS } from '../../../dev/sample-data/publication';
+import { buildPublication } from '../../../dev/sample-data/publication';
 import { openNotificationSettings, setUpPushApp } from '../../../test/notifications';
 import { advanceTime, CLOSING_TIME, launchApp, press, START_TIME } from '../../../test/renderApp';
 

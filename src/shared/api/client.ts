@@ -50,7 +50,7 @@ export async function readResponse<Data>(
   call: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
   const { data, error, response } = await call.catch(() => {
-    throw ApiError.fromNetworkFailure();
+    throw ApiError.fromNetworkFailure(!onlineManager.isOnline());
   });
   if (response.ok) return data as Data;
 

@@ -7,13 +7,15 @@ export class ApiError extends Error {
     /** The server's stable problem code; `network` without a response, `unknown` without a problem body. */
     readonly code: string,
     readonly retryAfterSeconds: number | null = null,
+    /** True when the system reported no connection as the request failed. */
+    readonly wasOffline = false,
   ) {
     super(`API request failed with status ${status} and code ${code}`);
     this.name = 'ApiError';
   }
 
-  static fromNetworkFailure(): ApiError {
-    return new ApiError(NO_RESPONSE_STATUS, 'network');
+  static fromNetworkFailure(wasOffline = false): ApiError {
+    return new ApiError(NO_RESPONSE_STATUS, 'network', null, wasOffline);
   }
 
   /** True when the same request may succeed later. */

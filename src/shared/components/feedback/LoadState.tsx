@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '../../api/errors';
 import { useIsOffline } from '../../api/useIsOffline';
 import { useFormatters } from '../../i18n/formatters';
 import { useClock, useClockValue } from '../../time/context';
@@ -10,6 +11,7 @@ import { EmptyState } from './EmptyState';
 /** The part of a query result that describes how loading went. */
 export interface LoadState {
   isError: boolean;
+  error: Error | null;
   isFetching: boolean;
   /** On the phone's own clock, as TanStack Query records it. */
   dataUpdatedAt: number;
@@ -20,6 +22,11 @@ interface LoadStateProps {
   query: LoadState;
   /** Replaces "Couldn't load matchday — retry". */
   failureTitle?: string;
+}
+
+/** Stays true after a reconnection until the query is answered, so that no error flashes by. */
+function useIsQueryOffline({ error }: LoadState): boolean {
+  return useIsOffline() || (error instanceof ApiError && error.wasOffline);
 }
 
 /** When the data on screen was received, as text. */
@@ -36,7 +43,7 @@ export function StaleDataBanner({
   className,
 }: LoadStateProps & { className?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsQueryOffline(query);
   const time = useUpdateTime(query.dataUpdatedAt);
 
   if (isOffline) {
@@ -65,7 +72,7 @@ export function StaleDataBanner({
 /** Shown instead of data when a load failed with nothing cached. */
 export function LoadFailure({ query, failureTitle }: LoadStateProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsQueryOffline(query);
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
