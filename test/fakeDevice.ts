@@ -1,6 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { createMemoryStorage } from './memoryStorage';
+
+let idCount = 0;
+
+/** Ascending, so that coupons saved at one instant of the fake clock are always listed in order. */
+function createId() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+}
 
 function createSignal(initialValue) {
   const listeners = new Set();
@@ -74,7 +80,7 @@ export function createFakeDevice(api, overrides = {}) {
         },
       },
       openBrowser: jest.fn(async () => {}),
-      createId: randomUUID,
+      createId,
       deviceLocale: 'en-GB',
       appVersion: '1.0.0',
       operatorUrlTemplate: null,

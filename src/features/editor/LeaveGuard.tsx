@@ -18,8 +18,10 @@ export function LeaveGuard(): ReactElement {
   usePreventRemove(
     useEditorValue((state) => state.hasUnsavedChanges),
     ({ data: { action } }) => {
-      // A save navigates before this component has rendered its result.
-      if (editor.state.getState().hasUnsavedChanges) setBlockedAction(action);
+      // A save navigates before this component has rendered its result. Below another screen the
+      // editor cannot present a sheet, and the draft is simply kept.
+      if (editor.state.getState().hasUnsavedChanges && navigation.isFocused())
+        setBlockedAction(action);
       else navigation.dispatch(action);
     },
   );

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickPleno } from '../../../test/editorActions';
+import { pickPleno, togglePicks } from '../../../test/editorActions';
 import { CLOSING_TIME, jumpToTime, launchApp, press, setUpApp } from '../../../test/renderApp';
-import { enterBets } from '../../../test/toolActions';
+import { enterBets, typeText } from '../../../test/toolActions';
 
 const TWO_PLENOS = '21X1122111X21211\n1XX1122111X21211\n21X1122111X212M0';
 const PICKS = '1X,1,1,1,1,1,1,1,1,1,1,1,1,1';
@@ -31,6 +31,18 @@ it('saves lines with different Plenos as separate coupons', async () => {
   await press('Save 2 coupons');
   expect(screen.getByRole('button', { name: 'Coupon 1' })).toHaveTextContent(/2 bets/);
   expect(screen.getByRole('button', { name: 'Coupon 2' })).toHaveTextContent(/1 bet /);
+});
+
+it("keeps the editor's draft after an import, without a question", async () => {
+  await launchApp(setUpApp().device);
+  await press('New coupon');
+  togglePicks(['X']);
+  await press('Import bets');
+  await typeText('Bets or a shared coupon', TWO_PLENOS);
+
+  await press('Save 2 coupons');
+
+  expect(screen.getByRole('button', { name: /1 of 15 filled/ })).toBeOnTheScreen();
 });
 
 it('asks for the Pleno of lines that have none', async () => {
