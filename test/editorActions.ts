@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press } from './renderApp';
+import { pressControl } from './renderApp';
 
 const SIGN_NAMES = { '1': 'home win', X: 'draw', '2': 'away win' };
 
@@ -20,8 +20,8 @@ export function pickPleno() {
 }
 
 export async function openEditor(mode = 'Single') {
-  await press('New coupon');
-  await press(mode, 'radio');
+  await pressControl('New coupon');
+  await pressControl(mode, 'radio');
 }
 
 /** Fourteen rows: `firstPicks`, then home wins. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePushGateway } from './fakePushGateway';
-import { advanceTime, launchApp, openTab, press, setUpApp } from './renderApp';
+import { advanceTime, launchApp, openTab, pressControl, setUpApp } from './renderApp';
 
 export function setUpPushApp(gatewayOptions = {}) {
   const push = createFakePushGateway(gatewayOptions);
@@ -10,7 +10,7 @@ export function setUpPushApp(gatewayOptions = {}) {
 
 export async function openNotificationSettings() {
   await openTab('Account');
-  await press('Notifications');
+  await pressControl('Notifications');
 }
 
 export async function launchIntoNotificationSettings(device, settings = {}) {

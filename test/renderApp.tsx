@@ -53,12 +53,12 @@ export async function restartApp(device) {
 }
 
 /** Presses the last control with that role and name, which is the one on top. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await advanceTime();
 }
 
-export const openTab = (name) => press(name, 'tab');
+export const openTab = (name) => pressControl(name, 'tab');
 
 /** Stores a guest's coupon, before the app is launched. Returns its id. */
 export async function seedCoupon(device, overrides = {}) {

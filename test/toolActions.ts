@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, openTab, press } from './renderApp';
+import { advanceTime, openTab, pressControl } from './renderApp';
 
 export async function openCoupon(name = /Office pool/) {
   await openTab('My coupons');
-  await press(name);
+  await pressControl(name);
 }
 
 export async function selectCoupons(names) {
   await openTab('My coupons');
-  await press('Select coupons');
-  for (const name of names) await press(name, 'checkbox');
+  await pressControl('Select coupons');
+  for (const name of names) await pressControl(name, 'checkbox');
 }
 
 export async function typeText(label, text) {
@@ -20,8 +20,8 @@ export async function typeText(label, text) {
 
 /** Opens Import bets, and enters `text`. */
 export async function enterBets(text) {
-  await press('New coupon');
-  await press('Import bets');
+  await pressControl('New coupon');
+  await pressControl('Import bets');
   await typeText('Bets or a shared coupon', text);
 }
 

@@ -50,5 +50,6 @@ test('multiple', async ({ app, page, capture }) => {
   await togglePicks(app, [...Array(7).fill('1X2'), '1X']);
   await getSignToggle(app, 8, '2').tap();
   await expect(app.getText(app.t('editor:limit.title', { limit: 5000 }))).toBeVisible();
+  await expect(app.getText(app.t('editor:cleared'))).toBeHidden();
   await capture('editor-bet-limit');
 });

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, openTab, press } from '../renderApp';
+import { advanceTime, openTab, pressControl } from '../renderApp';
 import { EMAIL } from './TestPhone';
 
 export { EMAIL };
 
 export async function requestCodeFor(email) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await press('Send code');
+  await pressControl('Send code');
 }
 
 export async function enterCode(code) {
@@ -18,7 +18,7 @@ export async function enterCode(code) {
 /** Signs in through the screens, starting from any tab. */
 export async function signIn(api) {
   await openTab('Account');
-  await press('Sign in');
+  await pressControl('Sign in');
   await requestCodeFor(EMAIL);
   await enterCode(api.accounts.getLastCode(EMAIL));
 }

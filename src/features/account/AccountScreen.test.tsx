@@ -6,7 +6,7 @@ import {
   advanceTime,
   launchApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -33,15 +33,15 @@ describe('settings', () => {
   });
 
   test('choosing Español translates the screen', async () => {
-    await press('Language, Automatic');
-    await press('Español');
+    await pressControl('Language, Automatic');
+    await pressControl('Español');
 
     expect(screen.getByRole('button', { name: 'Idioma, Español' })).toBeVisible();
   });
 
   test('changing the age answer to under 18 hides New coupon and Sign in', async () => {
-    await press('Age, 18 or over');
-    await press('Under 18');
+    await pressControl('Age, 18 or over');
+    await pressControl('Under 18');
 
     expect(screen.queryByRole('button', { name: 'New coupon' })).toBeNull();
     expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
@@ -62,34 +62,34 @@ describe('signed in', () => {
   });
 
   test('signing out returns to guest mode', async () => {
-    await press('Sign out');
-    await press('Sign out');
+    await pressControl('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText('Guest')).toBeVisible();
   });
 
   test('a session that the server ended is explained, and its address is filled in', async () => {
     api.accounts.revokeSessions(EMAIL);
-    await press('Up to date');
+    await pressControl('Up to date');
     expect(screen.getByText("You've been signed out")).toBeVisible();
 
-    await press('Sign in');
+    await pressControl('Sign in');
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
 
   test('My coupons says why the coupons are hidden after the server ended the session', async () => {
     api.accounts.revokeSessions(EMAIL);
-    await press('Up to date');
+    await pressControl('Up to date');
     await openTab('My coupons');
 
     expect(screen.getByText("You've been signed out")).toBeVisible();
   });
 
   test('deleting the account asks first', async () => {
-    await press('Delete account');
+    await pressControl('Delete account');
     expect(device.requests).not.toContain('DELETE /v1/account');
 
-    await press('Delete account and coupons');
+    await pressControl('Delete account and coupons');
     expect(screen.getByText('Account deleted')).toBeVisible();
     expect(screen.getByText('Guest')).toBeVisible();
   });
@@ -97,21 +97,21 @@ describe('signed in', () => {
   test('deleting the account removes its drafts', async () => {
     const readDrafts = () =>
       JSON.parse(device.services.storage.values.get('quince:v1:drafts')).state.drafts;
-    await press('New coupon');
-    await press('Random fill');
+    await pressControl('New coupon');
+    await pressControl('Random fill');
     await restartApp(device);
     expect(readDrafts()).toHaveLength(1);
 
     await openTab('Account');
-    await press('Delete account');
-    await press('Delete account and coupons');
+    await pressControl('Delete account');
+    await pressControl('Delete account and coupons');
     expect(readDrafts()).toEqual([]);
   });
 
   test('a failed deletion is reported and keeps the account', async () => {
     device.isServerReachable = false;
-    await press('Delete account');
-    await press('Delete account and coupons');
+    await pressControl('Delete account');
+    await pressControl('Delete account and coupons');
 
     expect(screen.getByText(/Couldn't delete your account/)).toBeVisible();
     expect(screen.getByText(EMAIL)).toBeVisible();
@@ -124,7 +124,7 @@ describe('with a pending coupon in airplane mode', () => {
     await launchApp(device);
     await signIn(api);
     act(() => device.setAirplaneMode(true));
-    await press('Upload 1 coupon');
+    await pressControl('Upload 1 coupon');
   });
 
   async function emit(signal, value) {
@@ -133,16 +133,16 @@ describe('with a pending coupon in airplane mode', () => {
   }
 
   test('signing out says so first', async () => {
-    await press('Sign out');
+    await pressControl('Sign out');
     expect(screen.getByText("1 coupon hasn't synced")).toBeVisible();
 
-    await press('Sign out anyway');
+    await pressControl('Sign out anyway');
     expect(screen.getByText('Guest')).toBeVisible();
   });
 
   test('NetInfo says offline while the API works, and a retry uploads', async () => {
     device.isServerReachable = true;
-    await press('1 coupon pending');
+    await pressControl('1 coupon pending');
 
     expect(api.coupons.list(EMAIL)).toHaveLength(1);
   });
@@ -177,7 +177,7 @@ it('opens the privacy policy that the build names', async () => {
   await launchApp(device);
   await openTab('Account');
 
-  await press('Privacy policy');
+  await pressControl('Privacy policy');
 
   expect(device.services.openBrowser).toHaveBeenCalledWith('https://example.com/privacy');
 });

@@ -7,7 +7,7 @@ import {
   jumpToTime,
   launchApp,
   openTab,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -23,7 +23,7 @@ beforeEach(() => {
 async function openSignIn() {
   await launchApp(device);
   await openTab('Account');
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 async function openCodeStep() {
@@ -54,11 +54,11 @@ describe('e-mail step', () => {
 
   test('a second request within a minute offers to enter the first code', async () => {
     const code = await openCodeStep();
-    await press('Use another e-mail');
-    await press('Send code');
+    await pressControl('Use another e-mail');
+    await pressControl('Send code');
     expect(screen.getByText('Too many tries. Try again in a minute.')).toBeVisible();
 
-    await press('I already have a code');
+    await pressControl('I already have a code');
     await enterCode(code);
     expect(screen.getByText('Signed in')).toBeVisible();
   });
@@ -69,7 +69,7 @@ describe('e-mail step', () => {
     expect(screen.getByRole('button', { name: 'Send code' })).toBeDisabled();
 
     device.isServerReachable = true;
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByRole('button', { name: 'Send code' })).toBeEnabled();
   });
 });
@@ -91,7 +91,7 @@ describe('code step', () => {
   test('Paste finds the code in a copied sentence', async () => {
     const code = await openCodeStep();
     await device.services.clipboard.setText(`Your code is ${code}. It lasts 10 minutes.`);
-    await press('Paste code');
+    await pressControl('Paste code');
 
     expect(screen.getByText('Signed in')).toBeVisible();
   });
@@ -99,7 +99,7 @@ describe('code step', () => {
   test('Paste says so when the clipboard holds no code', async () => {
     await openCodeStep();
     await device.services.clipboard.setText('600123456');
-    await press('Paste code');
+    await pressControl('Paste code');
 
     expect(screen.getByText(/There's no code to paste/)).toBeVisible();
   });
@@ -133,7 +133,7 @@ describe('code step', () => {
     expect(screen.getByText(/You can ask for a new code in 0:[23]\d/)).toBeVisible();
 
     await jumpToTime(Date.now() + 30_000);
-    await press('Send a new code');
+    await pressControl('Send a new code');
     expect(screen.getByText('New code sent')).toBeVisible();
   });
 });
@@ -146,14 +146,14 @@ describe('guest coupons', () => {
   });
 
   test('accepting the offer uploads them', async () => {
-    await press('Upload 1 coupon');
+    await pressControl('Upload 1 coupon');
 
     expect(api.coupons.list(EMAIL)).toMatchObject([{ name: 'Office pool' }]);
     expect(screen.getByText('Up to date')).toBeVisible();
   });
 
   test('declining the offer keeps them in My coupons', async () => {
-    await press('Keep on this phone only');
+    await pressControl('Keep on this phone only');
     await openTab('My coupons');
 
     expect(await screen.findByText('Office pool')).toBeVisible();
@@ -161,9 +161,9 @@ describe('guest coupons', () => {
   });
 
   test('Account offers the upload again', async () => {
-    await press('Keep on this phone only');
-    await press('1 coupon only on this phone');
-    await press('Upload 1 coupon');
+    await pressControl('Keep on this phone only');
+    await pressControl('1 coupon only on this phone');
+    await pressControl('Upload 1 coupon');
 
     expect(api.coupons.list(EMAIL)).toHaveLength(1);
   });

@@ -12,7 +12,7 @@ import {
   launchApp,
   MATCHDAY_ID,
   openTab,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -22,7 +22,7 @@ async function openCoupon(overrides = {}, { isClosed = true } = {}) {
   await seedCoupon(device, overrides);
   await launchApp(device);
   await openTab('My coupons');
-  await press(/^Office pool/);
+  await pressControl(/^Office pool/);
   if (isClosed) await jumpToTime(CLOSING_TIME);
 
   async function runAsAdmin(write) {
@@ -110,7 +110,7 @@ describe('prizes', () => {
     await finishMatches('111111111111121');
     await publishPrizes();
 
-    await press('Mark as bought', 'switch');
+    await pressControl('Mark as bought', 'switch');
 
     expect(await screen.findByText('You won')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('actions', () => {
     await openCoupon();
 
     expect(screen.queryByRole('button', { name: 'Validate with operator' })).toBeNull();
-    await press('More actions');
+    await pressControl('More actions');
     expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
   });
 
@@ -161,7 +161,7 @@ describe('actions', () => {
       ),
     );
 
-    await press('Duplicate');
+    await pressControl('Duplicate');
 
     expect(screen.getByText('2 bets · €2.00')).toBeOnTheScreen();
   });
@@ -169,7 +169,7 @@ describe('actions', () => {
   it('says that no matchday is on sale instead of duplicating', async () => {
     await openCoupon();
 
-    await press('Duplicate');
+    await pressControl('Duplicate');
 
     expect(screen.getByText('No matchday is on sale right now')).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ import {
   launchApp,
   MATCHDAY_ID,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -52,7 +52,7 @@ it('groups coupons by matchday, newest first', async () => {
 it('filters by matchday', async () => {
   await launchWithTwoMatchdays();
 
-  await press('Matchday 23', 'radio');
+  await pressControl('Matchday 23', 'radio');
 
   expect(screen.getByText('Office pool')).toBeOnTheScreen();
   expect(screen.queryByText('Next week')).toBeNull();
@@ -61,8 +61,8 @@ it('filters by matchday', async () => {
 it('deletes a coupon for good once confirmed', async () => {
   const { device } = await launchWithTwoMatchdays();
 
-  await press('Delete Office pool');
-  await press('Delete');
+  await pressControl('Delete Office pool');
+  await pressControl('Delete');
   await restartApp(device);
   await openTab('My coupons');
 
@@ -82,10 +82,10 @@ it('offers no deletion once the matchday has closed', async () => {
 it('does not validate coupons of two matchdays together', async () => {
   await launchWithTwoMatchdays();
 
-  await press('Select coupons');
-  await press(/^Office pool/, 'checkbox');
+  await pressControl('Select coupons');
+  await pressControl(/^Office pool/, 'checkbox');
   expect(screen.getByRole('button', { name: 'Validate' })).toBeEnabled();
-  await press(/^Next week/, 'checkbox');
+  await pressControl(/^Next week/, 'checkbox');
 
   expect(screen.getByRole('button', { name: 'Validate' })).toBeDisabled();
 });
@@ -118,7 +118,7 @@ it('reports a failed storage read instead of an empty list, and recovers on retr
   expect(screen.queryByText('You have no coupons yet')).toBeNull();
 
   storage.multiGet = multiGet;
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Office pool')).toBeOnTheScreen();
 });

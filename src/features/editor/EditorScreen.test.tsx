@@ -16,7 +16,7 @@ import {
   jumpToTime,
   launchApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -70,8 +70,8 @@ describe('mode', () => {
     await launchEditor('Multiple');
     togglePicks(['1X']);
 
-    await press('Single', 'radio');
-    await press('Cancel');
+    await pressControl('Single', 'radio');
+    await pressControl('Cancel');
 
     expect(screen.getByText('2 bets · €1.50')).toBeOnTheScreen();
   });
@@ -80,8 +80,8 @@ describe('mode', () => {
     await launchEditor('Multiple');
     togglePicks(['1X', '2']);
 
-    await press('Single', 'radio');
-    await press('Switch to single');
+    await pressControl('Single', 'radio');
+    await pressControl('Switch to single');
 
     expect(screen.getByText('1 of 15 filled')).toBeOnTheScreen();
     expect(getSignToggle(2, '2')).toBeChecked();
@@ -93,7 +93,7 @@ describe('filling', () => {
     await launchEditor('Multiple');
     togglePicks(['X2']);
 
-    await press('Random fill');
+    await pressControl('Random fill');
 
     expect(screen.getByText('1 double · 15 of 15 filled')).toBeOnTheScreen();
   });
@@ -102,9 +102,9 @@ describe('filling', () => {
     await launchEditor('Single');
     togglePicks(['X']);
 
-    await press('Clear coupon');
+    await pressControl('Clear coupon');
     expect(getSignToggle(1, 'X')).not.toBeChecked();
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getSignToggle(1, 'X')).toBeChecked();
   });
@@ -116,7 +116,7 @@ describe('saving', () => {
     togglePicks(padPicks(['1', '1', '1', '1', '1', '1', '']));
     pickPleno();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getAllByText(/^Pick a sign/)).toHaveLength(1);
     expect(screen.getByText('Pick a sign for match 7')).toBeOnTheScreen();
@@ -127,28 +127,28 @@ describe('saving', () => {
     await launchEditor('Single');
     togglePicks(padPicks([]));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Pick the goals of both teams')).toBeOnTheScreen();
   });
 
   it('opens the saved coupon under its name, as text', async () => {
     await launchEditor('Single');
-    await press('Random fill');
+    await pressControl('Random fill');
     fireEvent.changeText(screen.getByLabelText('Name (optional)'), ' <b>"Peña"</b>\n{{count}} ');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('heading', { name: '<b>"Peña"</b> {{count}}' })).toBeOnTheScreen();
   });
 
   it('reports a failed write and keeps the picks', async () => {
     const { device } = await launchEditor('Single');
-    await press('Random fill');
+    await pressControl('Random fill');
     const rejectWrite = () => Promise.reject(new Error('database or disk is full'));
     Object.assign(device.services.storage, { setItem: rejectWrite, multiSet: rejectWrite });
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/^Couldn't save the coupon/)).toBeOnTheScreen();
     expect(screen.getByText('15 of 15 filled')).toBeOnTheScreen();
@@ -159,13 +159,13 @@ describe('saving', () => {
     await seedCoupon(device);
     await launchApp(device);
     await openTab('My coupons');
-    await press(/^Office pool/);
-    await press('Edit');
+    await pressControl(/^Office pool/);
+    await pressControl('Edit');
 
-    await press('Multiple', 'radio');
+    await pressControl('Multiple', 'radio');
     togglePicks(['X']);
-    await press('Save');
-    await press('Back');
+    await pressControl('Save');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', { name: /^Office pool/ })).toHaveTextContent(/2 bets/);
   });
@@ -177,7 +177,7 @@ describe('drafts', () => {
     togglePicks(['1X']);
 
     await restartApp(device);
-    await press('New coupon');
+    await pressControl('New coupon');
 
     expect(screen.getByText('1 double · 1 of 15 filled')).toBeOnTheScreen();
   });
@@ -186,8 +186,8 @@ describe('drafts', () => {
     await launchEditor('Single');
     togglePicks(['1', 'X']);
 
-    await press('Back');
-    await press('Keep draft');
+    await pressControl('Back');
+    await pressControl('Keep draft');
     await openTab('My coupons');
 
     expect(screen.getByRole('button', { name: /2 of 15 filled/ })).toBeOnTheScreen();
@@ -197,9 +197,9 @@ describe('drafts', () => {
     await launchEditor('Single');
     togglePicks(['1']);
 
-    await press('Back');
-    await press('Discard');
-    await press('New coupon');
+    await pressControl('Back');
+    await pressControl('Discard');
+    await pressControl('New coupon');
 
     expect(screen.getByText('0 of 15 filled')).toBeOnTheScreen();
   });
@@ -224,7 +224,7 @@ describe('drafts', () => {
     await advanceTime();
     await jumpToTime(CLOSING_TIME);
 
-    await press('Use on matchday 24');
+    await pressControl('Use on matchday 24');
 
     expect(screen.getByText(/^Matchday 24 · closes/)).toBeOnTheScreen();
     expect(getSignToggle(1, 'X')).toBeChecked();

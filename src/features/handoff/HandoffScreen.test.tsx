@@ -7,7 +7,7 @@ import {
   CLOSING_TIME,
   jumpToTime,
   launchApp,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -26,7 +26,7 @@ async function openHandoff(coupons, { services = {}, settings = {}, otherCoupons
   for (const coupon of otherCoupons) await seedCoupon(device, coupon);
   await launchApp(device, { settings });
   await selectCoupons(coupons.map((_, index) => new RegExp(`Selected ${index}`)));
-  await press('Validate');
+  await pressControl('Validate');
   return device;
 }
 
@@ -72,7 +72,7 @@ describe('the tickets', () => {
     const columns = reducePicks(FOUR_TRIPLES, 12);
     const device = await openHandoff([{ picks: FOUR_TRIPLES, columns }]);
 
-    await press('Copy');
+    await pressControl('Copy');
 
     expect((await device.services.clipboard.getText()).split('\n')).toEqual([
       'La Quiniela · Matchday 23',
@@ -90,7 +90,7 @@ describe("the operator's page", () => {
   it('opens without marking anything as bought', async () => {
     const device = await openHandoff([MULTIPLE]);
 
-    await press("Open operator's site");
+    await pressControl("Open operator's site");
 
     expect(device.services.openBrowser).toHaveBeenCalledWith(
       'https://juegos.loteriasyapuestas.es/jugar/la-quiniela/apuesta/',
@@ -100,13 +100,13 @@ describe("the operator's page", () => {
 
   it('is pre-filled from the URL template', async () => {
     const device = await openHandoff([MULTIPLE], { services });
-    await press("Open operator's site");
+    await pressControl("Open operator's site");
     expect(device.services.openBrowser).toHaveBeenCalledWith('https://example.com/?pleno=2-1');
   });
 
   it('is pre-filled for each of several tickets', async () => {
     const device = await openHandoff([MULTIPLE, { pleno: { home: 'M', away: '0' } }], { services });
-    await press('Open with these signs');
+    await pressControl('Open with these signs');
     expect(device.services.openBrowser).toHaveBeenCalledWith('https://example.com/?pleno=M-0');
   });
 
@@ -123,16 +123,16 @@ describe("the operator's page", () => {
 describe('Mark as bought', () => {
   it('marks every selected coupon', async () => {
     await openHandoff([MULTIPLE, MULTIPLE]);
-    await press('Mark as bought');
-    await press('Done');
+    await pressControl('Mark as bought');
+    await pressControl('Done');
     expect(screen.getAllByText('Bought')).toHaveLength(2);
   });
 
   it('can be undone, without unmarking a coupon that was bought earlier', async () => {
     await openHandoff([MULTIPLE, { ...MULTIPLE, boughtAt: '2027-01-14T09:00:00Z' }]);
 
-    await press('Mark as bought');
-    await press('Undo');
+    await pressControl('Mark as bought');
+    await pressControl('Undo');
 
     expect(screen.getAllByText('Bought, not included')).toHaveLength(1);
   });
@@ -141,7 +141,7 @@ describe('Mark as bought', () => {
     const device = await openHandoff([MULTIPLE]);
     jest.spyOn(device.services.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
 
-    await press('Mark as bought');
+    await pressControl('Mark as bought');
 
     expect(screen.getByText(/Couldn't save the change/)).toBeOnTheScreen();
   });

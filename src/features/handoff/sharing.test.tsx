@@ -5,7 +5,13 @@ import { applyReduction, reducePicks } from '@/domain/reductions';
 
 import { buildPublication } from '../../../dev/sample-data/publication';
 import { buildPicks, buildShapePicks } from '../../../test/domain/builders';
-import { CLOSING_TIME, launchApp, press, seedCoupon, setUpApp } from '../../../test/renderApp';
+import {
+  CLOSING_TIME,
+  launchApp,
+  pressControl,
+  seedCoupon,
+  setUpApp,
+} from '../../../test/renderApp';
 import { getSharedText, openCoupon, selectCoupons } from '../../../test/toolActions';
 
 const BET_LINE = '2222222222222200';
@@ -15,7 +21,7 @@ async function shareCoupon(overrides = {}, { device } = setUpApp()) {
   await seedCoupon(device, overrides);
   await launchApp(device);
   await openCoupon();
-  await press('Share');
+  await pressControl('Share');
   return getSharedText(device);
 }
 
@@ -58,7 +64,7 @@ it('shares the selected coupons in one message', async () => {
   await launchApp(device);
 
   await selectCoupons([/Family/, /Office pool/]);
-  await press('Share');
+  await pressControl('Share');
 
   expect(parseImportText(getSharedText(device)).coupons.map(({ picks }) => picks[0])).toEqual([
     '1',
@@ -107,8 +113,8 @@ it('exports a coupon as one bet a line', async () => {
   await launchApp(device);
   await openCoupon();
 
-  await press('More actions');
-  await press('Export bets');
+  await pressControl('More actions');
+  await pressControl('Export bets');
 
   expect(getSharedText(device)).toBe('1111111111111121\nX111111111111121');
 });

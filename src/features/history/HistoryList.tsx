@@ -58,7 +58,7 @@ export function HistoryList({ season }: { season: string | null }): ReactElement
   }
 
   function openMatchday(matchday: Matchday): void {
-    cache.seed(matchday, query.dataUpdatedAt);
+    cache.seedMatchday(matchday, query.dataUpdatedAt);
     navigation.navigate('MatchdayDetail', { matchdayId: matchday.id });
   }
 

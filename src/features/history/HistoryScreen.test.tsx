@@ -8,7 +8,7 @@ import {
   advanceTime,
   launchApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -93,7 +93,7 @@ it('filters by season', async () => {
   publishPastMatchday(api, { season: '2025-26', number: 7, daysAgo: 400 });
   await openHistory(device);
 
-  await press('2025-26', 'radio');
+  await pressControl('2025-26', 'radio');
 
   expect(screen.getByText('Matchday 7')).toBeOnTheScreen();
   expect(screen.queryByText('Matchday 22')).toBeNull();
@@ -117,7 +117,7 @@ describe("a matchday's detail", () => {
     publishPastMatchday(api);
     await seedCoupon(device, { matchdayId: PAST_ID, boughtAt: '2027-01-08T08:00:00Z' });
     await openHistory(device, settings);
-    await press(/^Matchday 22/);
+    await pressControl(/^Matchday 22/);
   }
 
   it("adds the 15 scores and the user's coupons with their outcome", async () => {

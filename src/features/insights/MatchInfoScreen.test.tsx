@@ -7,7 +7,7 @@ import {
   CLOSING_TIME,
   launchApp,
   MATCHDAY_ID,
-  press,
+  pressControl,
   restartApp,
   setUpApp,
   START_TIME,
@@ -54,7 +54,7 @@ function setUpInsights(insights = [buildInsight()]) {
   return app;
 }
 
-const openMatch = (position = 1) => press(new RegExp(`^Match ${position}, `));
+const openMatch = (position = 1) => pressControl(new RegExp(`^Match ${position}, `));
 
 async function showInsight(overrides = {}) {
   const insight = buildInsight(overrides);
@@ -112,7 +112,7 @@ test("pressing a team's form lists its matches", async () => {
   await showInsight({ homeResults: [PAST_MATCH] });
   expect(screen.queryByText('4–3')).toBeNull();
 
-  await press(/won, drew, lost$/);
+  await pressControl(/won, drew, lost$/);
 
   expect(screen.getByText('4–3')).toBeOnTheScreen();
 });
@@ -181,7 +181,7 @@ test('retries after a failed load', async () => {
   expect(screen.getByText("Couldn't load match info")).toBeOnTheScreen();
 
   app.device.handleRequest = app.api.fetch;
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('46%')).toBeOnTheScreen();
 });
@@ -219,7 +219,7 @@ test('returning to the editor keeps the draft', async () => {
   await openMatch();
   expect(screen.getByText('Head-to-head')).toBeOnTheScreen();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(getSignToggle(1, 'X')).toBeChecked();
 });

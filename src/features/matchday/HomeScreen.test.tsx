@@ -9,7 +9,7 @@ import {
   jumpToTime,
   launchApp,
   MATCHDAY_ID,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -61,7 +61,7 @@ it('opens on the matchday in play, and starts a coupon on the one on sale', asyn
   await launchApp(device);
   expect(screen.getByRole('heading', { name: 'Matchday 23' })).toBeOnTheScreen();
 
-  await press('New coupon');
+  await pressControl('New coupon');
 
   expect(screen.getByText(/^Matchday 24 · closes/)).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ describe('without the server', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
 
     device.isServerReachable = true;
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('€2,400,000')).toBeOnTheScreen();
   });

@@ -70,7 +70,13 @@ export function MatchdayHero({ matchday }: { matchday: Matchday }): ReactElement
           <Overline>{t('jackpot')}</Overline>
           <MatchdayStatusChip matchday={matchday} />
         </View>
-        <Text size="3xl" weight="heavy" maxFontSizeMultiplier={CELL_FONT_SCALE}>
+        <Text
+          size="3xl"
+          weight="heavy"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={CELL_FONT_SCALE}
+        >
           {matchday.jackpotCents > 0 ? formatRoundMoney(matchday.jackpotCents) : t('noJackpot')}
         </Text>
         <ClosingTime matchday={matchday} />

@@ -9,7 +9,7 @@ import {
   launchApp,
   MATCHDAY_ID,
   openTab,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -24,7 +24,7 @@ async function openCouponAt(time, { hasSocket = false } = {}) {
   jest.setSystemTime(time);
   await launchApp(device);
   await openTab('My coupons');
-  await press(/^Office pool/);
+  await pressControl(/^Office pool/);
   device.requests.length = 0;
 
   return {

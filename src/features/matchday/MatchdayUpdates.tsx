@@ -46,7 +46,7 @@ function useLiveConnection(): void {
           .getQueryData<string[]>(CURRENT_IDS_KEY)
           ?.includes(matchday.id);
         const isCached = queryClient.getQueryData(getMatchdayKey(matchday.id)) !== undefined;
-        if (isCurrent || isCached) cache.receive(matchday);
+        if (isCurrent || isCached) cache.receiveMatchday(matchday);
         // An import of past seasons sends hundreds of matchdays that no screen needs.
         if (!isCurrent && (!hasClosed(matchday.status) || matchday.status === 'live')) {
           refetchCurrent();

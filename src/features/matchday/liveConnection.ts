@@ -37,7 +37,7 @@ export function connectLive(
   let failureCount = 0;
   let isStopped = false;
 
-  function connect(): void {
+  function openConnection(): void {
     let openedAt = Infinity;
     socket = openSocket(`${apiUrl.replace(/^http/, 'ws')}/v1/live`, {
       onOpen() {
@@ -51,13 +51,13 @@ export function connectLive(
       onClose() {
         if (isStopped) return;
         if (Date.now() - openedAt >= STABLE_CONNECTION_MS) failureCount = 0;
-        reconnectTimer = setTimeout(connect, getReconnectDelayMs(failureCount, Math.random));
+        reconnectTimer = setTimeout(openConnection, getReconnectDelayMs(failureCount, Math.random));
         failureCount += 1;
       },
     });
   }
 
-  connect();
+  openConnection();
   return () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

@@ -14,9 +14,9 @@ export const getMatchdayKey = (id: string): QueryKey => ['matchday', id];
 /** The one way into the cache for a matchday, whether it was polled, pushed or stored. */
 export interface MatchdayCache {
   /** Returns the newer of `matchday` and the cached one. */
-  receive(matchday: Matchday): Matchday;
+  receiveMatchday(matchday: Matchday): Matchday;
   /** Caches a copy that was received earlier, unless the matchday is already cached. */
-  seed(matchday: Matchday, receivedAt: number): void;
+  seedMatchday(matchday: Matchday, receivedAt: number): void;
   loadCurrentIds(): Promise<string[]>;
   loadMatchday(id: string): Promise<Matchday>;
   /** Stores those of `ids` that the phone lacks, one request at a time. */
@@ -38,17 +38,17 @@ export async function loadMatchdayCache(
   const getCached = (id: string): Matchday | undefined =>
     queryClient.getQueryData(getMatchdayKey(id));
 
-  function seed(matchday: Matchday, receivedAt: number): void {
+  function seedMatchday(matchday: Matchday, receivedAt: number): void {
     if (getCached(matchday.id)) return;
     queryClient.setQueryData(getMatchdayKey(matchday.id), matchday, { updatedAt: receivedAt });
   }
 
-  async function restore(id: string): Promise<void> {
+  async function restoreMatchday(id: string): Promise<void> {
     const archived = getCached(id) ? null : await archive.read(id);
-    if (archived) seed(archived.matchday, archived.receivedAt);
+    if (archived) seedMatchday(archived.matchday, archived.receivedAt);
   }
 
-  function receive(matchday: Matchday): Matchday {
+  function receiveMatchday(matchday: Matchday): Matchday {
     const cached = getCached(matchday.id);
     if (cached && isOlder(matchday, cached)) return cached;
     queryClient.setQueryData(getMatchdayKey(matchday.id), matchday);
@@ -56,17 +56,19 @@ export async function loadMatchdayCache(
     return matchday;
   }
 
-  await Promise.all(queryClient.getQueryData<string[]>(CURRENT_IDS_KEY)?.map(restore) ?? []);
+  await Promise.all(
+    queryClient.getQueryData<string[]>(CURRENT_IDS_KEY)?.map(restoreMatchday) ?? [],
+  );
 
   return {
-    receive,
-    seed,
+    receiveMatchday,
+    seedMatchday,
     async loadCurrentIds() {
-      return (await fetchCurrentMatchdays(api)).map((matchday) => receive(matchday).id);
+      return (await fetchCurrentMatchdays(api)).map((matchday) => receiveMatchday(matchday).id);
     },
     async loadMatchday(id) {
-      await restore(id);
-      return receive(await fetchMatchday(api, id));
+      await restoreMatchday(id);
+      return receiveMatchday(await fetchMatchday(api, id));
     },
     async archiveMatchdays(ids, signal) {
       for (const id of await archive.listMissingIds(ids)) {

@@ -5,7 +5,13 @@ import { DAY_MS } from '@/shared/time/clock';
 
 import { buildPublication } from '../../../dev/sample-data/publication';
 import { openNotificationSettings, setUpPushApp } from '../../../test/notifications';
-import { advanceTime, CLOSING_TIME, launchApp, press, START_TIME } from '../../../test/renderApp';
+import {
+  advanceTime,
+  CLOSING_TIME,
+  launchApp,
+  pressControl,
+  START_TIME,
+} from '../../../test/renderApp';
 
 const RESULT_TITLE = /^Full time: Sevilla 1-0 Betis/;
 const PAST_MATCHDAY = { matchdayId: '2026-27-22' };
@@ -42,7 +48,7 @@ test('dismisses the banner', async () => {
   await launchApp(device);
   await emitMessage(push, 'finalResult');
 
-  await press('Dismiss notification');
+  await pressControl('Dismiss notification');
 
   expect(screen.queryByText(RESULT_TITLE)).toBeNull();
 });
@@ -73,7 +79,7 @@ test('opens the detail of a closed matchday from the banner', async () => {
   await launchApp(device);
   await emitMessage(push, 'finalResult', PAST_MATCHDAY);
 
-  await press(RESULT_TITLE);
+  await pressControl(RESULT_TITLE);
 
   expectMatchdayDetail('Matchday 22');
   expect(screen.queryByText(RESULT_TITLE)).toBeNull();

@@ -6,7 +6,13 @@ import {
   setToggle,
   setUpPushApp,
 } from '../../../test/notifications';
-import { advanceTime, launchApp, press, restartApp, setUpApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  launchApp,
+  pressControl,
+  restartApp,
+  setUpApp,
+} from '../../../test/renderApp';
 
 const DENIED_TITLE = 'Notifications are turned off';
 
@@ -18,7 +24,7 @@ test('acceptance check 8: denied permission shows the banner with a link to sett
   await launchIntoNotificationSettings(device);
 
   expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
-  await press('Open settings');
+  await pressControl('Open settings');
   expect(push.openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -39,7 +45,7 @@ test('reports a failure to open the system settings', async () => {
   push.openSettings.mockRejectedValue(new Error('no activity'));
   await launchIntoNotificationSettings(device);
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(screen.getByText("Couldn't open your phone's settings")).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import {
   advanceTime,
   launchApp,
   MATCHDAY_ID,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
 } from '../../../test/renderApp';
@@ -183,7 +183,7 @@ test('registers on Retry after the system gave no device token', async () => {
   await launchIntoNotificationSettings(device);
   await setToggle(FINALS, true);
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(api.installations.list()).toHaveLength(1);
 });
@@ -196,18 +196,18 @@ test('binds the installation to the session', async () => {
 
 test("keeps the installation as a guest's after signing out", async () => {
   const { api } = await launchWithFinals({ isSignedIn: true });
-  await press('Back');
-  await press('Sign out');
-  await press('Sign out');
+  await pressControl('Back');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
 
   expect(api.installations.list()).toMatchObject([{ email: null, preferences: { finals: true } }]);
 });
 
 test("registers again as a guest's after the account is deleted", async () => {
   const { api } = await launchWithFinals({ isSignedIn: true });
-  await press('Back');
-  await press('Delete account');
-  await press('Delete account and coupons');
+  await pressControl('Back');
+  await pressControl('Delete account');
+  await pressControl('Delete account and coupons');
 
   expect(api.installations.list()).toMatchObject([{ email: null, preferences: { finals: true } }]);
 });

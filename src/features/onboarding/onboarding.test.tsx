@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   launchApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -17,21 +17,21 @@ async function launchFreshInstall() {
 
 it('leads from the age gate through five cards to Home', async () => {
   await launchFreshInstall();
-  await press('Yes, I am over 18');
+  await pressControl('Yes, I am over 18');
 
   for (let number = 1; number < 5; number += 1) {
     expect(screen.getByText(`${number} of 5`)).toBeOnTheScreen();
-    await press('Next');
+    await pressControl('Next');
   }
-  await press("Let's go");
+  await pressControl("Let's go");
 
   expect(screen.getByRole('tab', { name: 'Matchday' })).toBeSelected();
 });
 
 it('does not ask again after a restart', async () => {
   const device = await launchFreshInstall();
-  await press('Yes, I am over 18');
-  await press('Skip');
+  await pressControl('Yes, I am over 18');
+  await pressControl('Skip');
 
   await restartApp(device);
 
@@ -41,8 +41,8 @@ it('does not ask again after a restart', async () => {
 it('acceptance check 7: the answer "No" hides New coupon and keeps History', async () => {
   await launchFreshInstall();
 
-  await press('No');
-  await press('Skip');
+  await pressControl('No');
+  await pressControl('Skip');
 
   expect(screen.getByText('€2,400,000')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'New coupon' })).toBeNull();

@@ -4,7 +4,7 @@ import {
   CLOSING_TIME,
   launchApp,
   openTab,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -22,9 +22,9 @@ async function uploadAndOpenCoupon({ overrides, isServerReachable = true }) {
   await launchApp(device);
   await signIn(api);
   device.isServerReachable = isServerReachable;
-  await press('Upload 1 coupon');
+  await pressControl('Upload 1 coupon');
   await openTab('My coupons');
-  await press(/^Office pool/);
+  await pressControl(/^Office pool/);
 }
 
 const LATE_EDIT = { updatedAt: new Date(CLOSING_TIME + 1).toISOString() };
@@ -34,7 +34,7 @@ test('a pending coupon offers a retry, which uploads it', async () => {
   expect(screen.getByText('Saved on this phone')).toBeVisible();
 
   device.isServerReachable = true;
-  await press('Retry');
+  await pressControl('Retry');
   expect(api.coupons.list(EMAIL)).toHaveLength(1);
 });
 
@@ -46,8 +46,8 @@ test('a rejected coupon gives its reason', async () => {
 
 test('a rejected coupon can be discarded', async () => {
   await uploadAndOpenCoupon({ overrides: LATE_EDIT });
-  await press('Options');
-  await press('Discard this version');
+  await pressControl('Options');
+  await pressControl('Discard this version');
 
   expect(screen.queryByText('Office pool')).toBeNull();
 });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { pickPleno, togglePicks } from '../../../test/editorActions';
-import { CLOSING_TIME, jumpToTime, launchApp, press, setUpApp } from '../../../test/renderApp';
+import {
+  CLOSING_TIME,
+  jumpToTime,
+  launchApp,
+  pressControl,
+  setUpApp,
+} from '../../../test/renderApp';
 import { enterBets, typeText } from '../../../test/toolActions';
 
 const TWO_PLENOS = '21X1122111X21211\n1XX1122111X21211\n21X1122111X212M0';
@@ -20,7 +26,7 @@ it('previews the text on the clipboard', async () => {
   const device = await importText('');
   await device.services.clipboard.setText(TWO_PLENOS);
 
-  await press('Paste');
+  await pressControl('Paste');
 
   expect(screen.getByText('2 bets · €1.50')).toBeOnTheScreen();
   expect(screen.getByText('Pleno al 15: M-0')).toBeOnTheScreen();
@@ -28,19 +34,19 @@ it('previews the text on the clipboard', async () => {
 
 it('saves lines with different Plenos as separate coupons', async () => {
   await importText(TWO_PLENOS);
-  await press('Save 2 coupons');
+  await pressControl('Save 2 coupons');
   expect(screen.getByRole('button', { name: 'Coupon 1' })).toHaveTextContent(/2 bets/);
   expect(screen.getByRole('button', { name: 'Coupon 2' })).toHaveTextContent(/1 bet /);
 });
 
 it("keeps the editor's draft after an import, without a question", async () => {
   await launchApp(setUpApp().device);
-  await press('New coupon');
+  await pressControl('New coupon');
   togglePicks(['X']);
-  await press('Import bets');
+  await pressControl('Import bets');
   await typeText('Bets or a shared coupon', TWO_PLENOS);
 
-  await press('Save 2 coupons');
+  await pressControl('Save 2 coupons');
 
   expect(screen.getByRole('button', { name: /1 of 15 filled/ })).toBeOnTheScreen();
 });
@@ -84,22 +90,22 @@ it('saves no coupon twice when a write fails part of the way', async () => {
     .mockImplementationOnce(writeEntries)
     .mockRejectedValueOnce(new Error('disk full'));
 
-  await press('Save 2 coupons');
+  await pressControl('Save 2 coupons');
   expect(screen.getByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
-  await press('Save coupon');
+  await pressControl('Save coupon');
 
   expect(screen.getAllByRole('button', { name: /^Coupon \d/ })).toHaveLength(2);
 });
 
 it('asks before leaving unsaved bets', async () => {
   await importText(TWO_PLENOS);
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText('Leave without importing?')).toBeOnTheScreen();
 });
 
 it('leaves when the bets are discarded', async () => {
   await importText(TWO_PLENOS);
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
   expect(screen.queryByLabelText('Bets or a shared coupon')).toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   jumpToTime,
   launchApp,
   MATCHDAY_ID,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -20,7 +20,7 @@ async function openChances(coupon) {
   await seedCoupon(device, coupon);
   await launchApp(device);
   await openCoupon();
-  await press(/Chance of a prize/);
+  await pressControl(/Chance of a prize/);
   return api;
 }
 

@@ -7,7 +7,7 @@ import { buildPicks } from '../../../test/domain/builders';
 import {
   launchApp,
   openTab,
-  press,
+  pressControl,
   restartApp,
   seedCoupon,
   setUpApp,
@@ -20,7 +20,7 @@ const BOUGHT_AT = '2027-01-02T09:00:00Z';
 
 async function openTotals() {
   await openTab('My coupons');
-  await press('Season totals');
+  await pressControl('Season totals');
 }
 
 /** Three settled matchdays of home wins: 12 hits bought, 14 not bought, and one last season. */
@@ -69,7 +69,7 @@ it('shows the best result', async () => {
 
 it('switches to an earlier season', async () => {
   await launchWithHistory();
-  await press('2025-26', 'radio');
+  await pressControl('2025-26', 'radio');
   expect(await screen.findByText('-€0.75')).toBeOnTheScreen();
 });
 
@@ -89,9 +89,9 @@ it('says that a coupon is not counted when its matchday cannot be loaded', async
 describe('the monthly limit', () => {
   async function saveLimit(amountText) {
     await launchWithHistory();
-    await press(/^Monthly spending limit/);
+    await pressControl(/^Monthly spending limit/);
     await typeText('Limit in euros', amountText);
-    await press('Save limit');
+    await pressControl('Save limit');
   }
 
   it('is saved', async () => {
@@ -106,8 +106,8 @@ describe('the monthly limit', () => {
 
   it('can be removed', async () => {
     await saveLimit('20');
-    await press(/^Monthly spending limit/);
-    await press('Remove limit');
+    await pressControl(/^Monthly spending limit/);
+    await pressControl('Remove limit');
     expect(screen.getByLabelText('Monthly spending limit, Off')).toBeOnTheScreen();
   });
 });

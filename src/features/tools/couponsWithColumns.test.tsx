@@ -12,7 +12,7 @@ import {
   launchApp,
   MATCHDAY_ID,
   openTab,
-  press,
+  pressControl,
   seedCoupon,
   setUpApp,
 } from '../../../test/renderApp';
@@ -43,8 +43,8 @@ describe.each([
   }
 
   async function exportOpenCoupon(device) {
-    await press('More actions');
-    await press('Export bets');
+    await pressControl('More actions');
+    await pressControl('Export bets');
     return getSharedText(device)
       .split('\n')
       .map((line) => line.slice(0, 14));
@@ -57,7 +57,7 @@ describe.each([
     await openTab('My coupons');
 
     await enterBets(formatShareCode({ ...bets, matchdayId: MATCHDAY_ID }));
-    await press('Save coupon');
+    await pressControl('Save coupon');
     await advanceTime(1000);
 
     expect(api.coupons.list(EMAIL)).toMatchObject([{ ...bets, betCount: columns.length }]);
@@ -65,14 +65,14 @@ describe.each([
 
   it('gives a friend who pastes its message the same columns', async () => {
     const { device } = await openSavedCoupon();
-    await press('Share');
+    await pressControl('Share');
     screen.unmount();
     const friend = setUpApp().device;
     await launchApp(friend);
 
     await enterBets(getSharedText(device));
-    await press('Save coupon');
-    await press(/^Coupon 1/);
+    await pressControl('Save coupon');
+    await pressControl(/^Coupon 1/);
 
     expect(await exportOpenCoupon(friend)).toEqual(columns);
   });
@@ -80,9 +80,9 @@ describe.each([
   it('keeps its columns in a duplicate', async () => {
     const { device } = await openSavedCoupon();
 
-    await press('More actions');
-    await press('Duplicate');
-    await press('Save');
+    await pressControl('More actions');
+    await pressControl('Duplicate');
+    await pressControl('Save');
 
     expect(await exportOpenCoupon(device)).toEqual(columns);
     expect(
@@ -96,7 +96,7 @@ describe.each([
 
     await jumpToTime(CLOSING_TIME + 1000);
     settleMatchday(api, MATCHDAY_ID, columns[0], amountsCents);
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Would have won €1,234.56')).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ import {
   jumpToTime,
   launchApp,
   MATCHDAY_ID,
-  press,
+  pressControl,
   setUpApp,
 } from '../../../test/renderApp';
 import { settleMatchday } from '../../../test/settleMatchday';
@@ -28,9 +28,9 @@ describe('Smart fill', () => {
   it('fills the empty rows within the budget and keeps the picks', async () => {
     await enterPicks(['2'], 'Single');
 
-    await press('Smart fill');
+    await pressControl('Smart fill');
     await typeText('Budget in euros', '1,50');
-    await press('Fill coupon');
+    await pressControl('Fill coupon');
 
     expect(screen.getByText('2 bets · €1.50')).toBeOnTheScreen();
     expect(screen.getByText('1 double · 14 of 15 filled')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe('Smart fill', () => {
   it('refuses a budget below the cost of the picks', async () => {
     await enterPicks(['1X2', '1X2']);
 
-    await press('Smart fill');
+    await pressControl('Smart fill');
 
     expect(screen.getByText('The minimum with your picks is €6.75.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Fill coupon' })).toBeDisabled();
@@ -48,7 +48,7 @@ describe('Smart fill', () => {
 
   it('says when every row already has a pick', async () => {
     await enterPicks(buildPicks());
-    await press('Smart fill');
+    await pressControl('Smart fill');
     expect(screen.getByText(/All 14 matches have a pick/)).toBeOnTheScreen();
   });
 });
@@ -57,7 +57,7 @@ describe('Reduce', () => {
   it('shows the bets, cost and saving of each guarantee beside the full price', async () => {
     await enterPicks(buildShapePicks(3, 3));
 
-    await press('Reduce');
+    await pressControl('Reduce');
 
     for (const name of [
       /^All columns, 216 bets · €162.00/,
@@ -72,16 +72,16 @@ describe('Reduce', () => {
 
   it('gives official reduction 6 its true guarantee', async () => {
     await enterPicks(buildShapePicks(0, 11));
-    await press('Reduce');
+    await pressControl('Reduce');
     expect(screen.getByText(/^Guarantees only 9 hits/)).toBeOnTheScreen();
   });
 
   it('lets eight triples in from the limit message', async () => {
     await enterPicks(Array(8).fill('1X2'));
 
-    await press('Reduce');
+    await pressControl('Reduce');
     expect(screen.getByLabelText(/^All columns/)).toBeDisabled();
-    await press(/^Guarantees 12 hits/, 'radio');
+    await pressControl(/^Guarantees 12 hits/, 'radio');
 
     expect(screen.getByText('81 bets · €60.75')).toBeOnTheScreen();
   });
@@ -91,10 +91,10 @@ describe('Reduce', () => {
     const api = await enterPicks(ticket.picks);
     pickPleno();
 
-    await press('Reduce');
-    await press(/^Official reduction 4/, 'radio');
+    await pressControl('Reduce');
+    await pressControl(/^Official reduction 4/, 'radio');
     expect(screen.getByText('64 bets · €48.00')).toBeOnTheScreen();
-    await press('Save');
+    await pressControl('Save');
     await jumpToTime(CLOSING_TIME + 1000);
     settleMatchday(api, MATCHDAY_ID, ticket.resultSigns, ticket.prizePerWinnerCents);
     await advanceTime();
@@ -111,7 +111,7 @@ describe('Chance of a prize', () => {
 
   it('says how many rows have no percentages', async () => {
     await enterPicks(buildPicks());
-    await press(/^Chance of a prize/);
+    await pressControl(/^Chance of a prize/);
     expect(screen.getByText(/^2 matches have no percentages/)).toBeOnTheScreen();
   });
 });

@@ -13,7 +13,7 @@ export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getNow(): number;
   /** Converts a time that was read from the phone's own clock. */
-  correct(deviceTimeMs: number): number;
+  correctTime(deviceTimeMs: number): number;
   recordServerDate(dateHeader: string, roundTripMs: number): void;
   /** Calls `listener` every second, and when the correction changes. */
   subscribe(listener: () => void): Unsubscribe;
@@ -27,8 +27,8 @@ export async function loadClock(storage: KeyValueStorage): Promise<Clock> {
     schema: v.object({ offsetMs: v.number() }),
     initialState: { offsetMs: 0 },
   });
-  const correct = (deviceTimeMs: number): number => deviceTimeMs + store.getState().offsetMs;
-  const getNow = (): number => correct(Date.now());
+  const correctTime = (deviceTimeMs: number): number => deviceTimeMs + store.getState().offsetMs;
+  const getNow = (): number => correctTime(Date.now());
 
   const listeners = new Set<() => void>();
   const notifyListeners = (): void => listeners.forEach((listener) => listener());
@@ -37,7 +37,7 @@ export async function loadClock(storage: KeyValueStorage): Promise<Clock> {
 
   return {
     getNow,
-    correct,
+    correctTime,
     recordServerDate(dateHeader, roundTripMs) {
       // The header is truncated to seconds and was written at some point of the round trip.
       const earliest = Date.parse(dateHeader);

@@ -32,7 +32,7 @@ function useIsQueryOffline({ error }: LoadState): boolean {
 /** When the data on screen was received, as text. */
 export function useUpdateTime(dataUpdatedAt: number): string {
   const { formatMoment } = useFormatters();
-  const updatedAt = useClock().correct(dataUpdatedAt);
+  const updatedAt = useClock().correctTime(dataUpdatedAt);
   return useClockValue((now) => formatMoment(updatedAt, now));
 }
 

@@ -24,7 +24,15 @@ export function StackHeader({ title, subtitle, children }: StackHeaderProps): Re
     <View className={HEADER_CLASSES}>
       <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
       <View className="flex-1 pl-1">
-        <Text role="heading" size="lg" weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          size="lg"
+          weight="bold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -9,7 +9,6 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -17,7 +16,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  isDisabled = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-card bg-surface p-1">
@@ -29,7 +27,6 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             className={`min-h-11 flex-1 items-center justify-center rounded-control px-2 active:opacity-70 ${isSelected ? 'bg-elevated' : ''}`}
           >
