@@ -9,7 +9,7 @@ import { hasEnded, MATCH_MINUTES, simulateMatch } from './simulation';
 const FIRST_NUMBER = 13;
 const PAST_MATCHDAY_COUNT = 10;
 const WEEK_MS = 7 * DAY_MS;
-const JACKPOTS_CENTS = [240_000_000, 130_000_000, 0, 75_000_000, 410_000_000, 0];
+const JACKPOTS_CENTS = [240_000_000, 0, 75_000_000, 0, 410_000_000, 130_000_000];
 
 /** The matchday in play has consecutive rounds of one match length; it starts in round 2. */
 const ROUND_BY_MATCH = [0, 1, 1, 1, 2, 2, 2, 3, 3, 2, 3, 4, 4, 4, 5];
