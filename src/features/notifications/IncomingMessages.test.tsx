@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { SECOND_MS } from '@/shared/time/clock';
-import { DAY_MS } from '@/shared/time/clock';
+import { SECOND_MS, DAY_MS } from '@/shared/time/clock';
 
 import { buildPublication } from '../../../dev/sample-data/publication';
 import { openNotificationSettings, setUpPushApp } from '../../../test/notifications';
