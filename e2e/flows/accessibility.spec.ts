@@ -66,6 +66,8 @@ test('the player tools are accessible', async ({ app, admin }) => {
   await app.startOnboarded();
   await openEditor(app, 'multiple');
   await app.getButton('Smart fill').tap();
+  // The sheet becomes a dialog when its fade ends.
+  await expect(app.page.getByRole('dialog')).toBeVisible();
   await expectAccessible(app, 'Budget in euros');
 
   await app.start();
