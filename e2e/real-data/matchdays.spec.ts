@@ -6,20 +6,29 @@ const MATCHDAY_COUNT = 612;
 
 const dropMensSuffix = (team: string) => team.replace(/ \(m\)$/, '');
 
-/** Returns the ids of the History cards that are rendered, and scrolls to the last of them. */
-function readCardsAndScroll(page): Promise<string[]> {
-  return page.evaluate(() => {
-    const cards = [...document.querySelectorAll<HTMLElement>('[role=button]')]
-      .map((element) => ({
-        element,
-        heading: /^Matchday (\d+)\n.* · (\d{4}-\d\d)/.exec(element.innerText),
-        top: element.getBoundingClientRect().top,
-      }))
-      .filter(({ heading }) => heading)
-      .sort((first, second) => first.top - second.top);
-    cards.at(-1)?.element.scrollIntoView();
-    return cards.map(({ heading }) => `${heading[2]}-${heading[1]}`);
-  });
+/**
+ * Returns the ids of the History cards that are rendered, and scrolls the card of `anchorId` to the
+ * top. Scrolling to the lowest card could skip some, because a recycled card moves late.
+ */
+function readCardsAndScroll(page, anchorId: string | undefined): Promise<string[]> {
+  return page.evaluate((targetId) => {
+    const cards = [...document.querySelectorAll<HTMLElement>('[role=button]')].flatMap(
+      (element) => {
+        const heading = /^Matchday (\d+)\n.* · (\d{4}-\d\d)/.exec(element.innerText);
+        return heading ? [{ element, id: `${heading[2]}-${heading[1]}` }] : [];
+      },
+    );
+    const anchor = cards.find(({ id }) => id === targetId);
+    if (anchor) {
+      anchor.element.scrollIntoView();
+    } else {
+      // The list has passed the anchor.
+      let list = cards[0]?.element;
+      while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      if (list) list.scrollTop -= innerHeight / 2;
+    }
+    return cards.map(({ id }) => id);
+  }, anchorId);
 }
 
 // One test, because publishing takes 10,000 requests.
@@ -48,9 +57,11 @@ test('publishes all 612 matchdays', async ({ admin, app, page }) => {
   await test.step('History scrolls through every one', async () => {
     await app.startOnboarded();
     await app.openTab('history');
+    const orderedIds = (await admin.listMatchdays()).map(({ id }) => id);
     const seenIds = new Set<string>();
     const scrollFurther = async () => {
-      for (const id of await readCardsAndScroll(page)) seenIds.add(id);
+      const anchorId = orderedIds[orderedIds.findIndex((id) => !seenIds.has(id)) - 1];
+      for (const id of await readCardsAndScroll(page, anchorId)) seenIds.add(id);
       return seenIds.size;
     };
 
